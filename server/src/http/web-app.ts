@@ -1,0 +1,18 @@
+import { Router } from "express";
+import expressStaticGzip from "express-static-gzip";
+import { WEB_APP_DIR } from "../paths";
+
+const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}\./;
+
+export function createWebApp(): Router {
+    const files = expressStaticGzip(WEB_APP_DIR, {
+        index: false,
+        serveStatic: {
+            setHeaders: (response, path) => void response.setHeader("Cache-Control", HAS_CONTENT_HASH.test(path) ? "max-age=31536000, immutable" : "no-cache"),
+        },
+    });
+    // Any path without a dot is one of the app's own screens.
+    return Router()
+        .get(/^[^.]*$/, (_request, response) => response.setHeader("Cache-Control", "no-cache").sendFile("index.html", { root: WEB_APP_DIR }))
+        .use(files);
+}
