@@ -23,6 +23,17 @@ export async function listOwnContracts({ sql, services, caller }: Reading, { pha
     return mapPage(page, row => contractView(services, row, caller.id));
 }
 
+/** The contracts whose next step, or whose request to cancel, is the caller's to answer; soonest first. */
+export async function listWaitingOn({ sql, services, caller }: Reading): Promise<Contract[]> {
+    const rows = await sql.rows<ContractRow>(
+        `SELECT * FROM contracts c WHERE (buyer_id = $1 OR seller_id = $1) AND state IN ('awaiting_confirmation', 'awaiting_settlement', 'paid') AND (
+            cancel_requested_by = CASE WHEN buyer_id = $1 THEN 'seller' ELSE 'buyer' END
+            OR (SELECT $1 = ANY(turn_of) FROM negotiations WHERE id = c.negotiation_id)) ORDER BY deadline LIMIT 20`,
+        [caller.id],
+    );
+    return rows.map(row => contractView(services, row, caller.id));
+}
+
 export async function listQueue({ sql, services, caller }: Reading, { state, q = "", ...request }: RouteValues<"GET /admin/contracts">): Promise<Page<Contract>> {
     const page = await readPage<ContractRow>(sql, request, {
         select: rest => `SELECT c.* FROM unnest($1::text[]) wanted, LATERAL (SELECT * FROM contracts WHERE state = wanted ${rest}) c`,

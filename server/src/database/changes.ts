@@ -49,6 +49,7 @@ export class Changes {
         const batches = [...this.touched].map(([table, rows]) => ({ table, rows: [...rows.keys()] }));
         const differences = this.tallyDifferences();
         if (differences.length > 0) batches.push({ table: tallies, rows: differences });
+        this.touched.clear();
         if (batches.length === 0) return;
 
         const writes = batches.map(({ table }, index) => `w${index} AS (${table.statement(`$${index + 1}`)} RETURNING 1)`);

@@ -52,6 +52,11 @@ export async function listThreads({ sql, caller }: Viewer, { phase, orderId, cur
     };
 }
 
+export async function countUnread({ sql, caller }: Viewer): Promise<number> {
+    const inSeat = (seat: string): string => `(SELECT coalesce(sum(${seat}_unread), 0) FROM negotiations WHERE ${seat}_id = $1 AND ${seat}_unread > 0)`;
+    return (await sql.one<{ count: number }>(`SELECT ${inSeat("initiator")} + ${inSeat("owner")} AS count`, [caller.id])).count;
+}
+
 interface MessageRange {
     after?: number;
     before?: number;

@@ -1,0 +1,78 @@
+import { createReadStream } from "node:fs";
+import { createInterface } from "node:readline";
+import { pipeline } from "node:stream";
+import { createGunzip } from "node:zlib";
+import type { Database, Sql } from "../database/database";
+import { appliedMigrations, migrate, refuseNewer } from "../database/migrate";
+import { saveKey } from "../key-file";
+import { Secrets } from "../secrets";
+import type { Settings } from "../settings";
+import { SetupError } from "../setup-error";
+import { changeKey } from "./change-key";
+import { END_MARK, Header, TABLES, type Progress } from "./format";
+
+const damaged = (): SetupError => new SetupError("This file is not a whole backup. Nothing was restored");
+
+async function* readLines(file: string): AsyncGenerator<string, undefined> {
+    try {
+        yield* createInterface(pipeline(createReadStream(file), createGunzip(), () => undefined));
+    } catch (error) {
+        throw (error as NodeJS.ErrnoException).code?.startsWith("Z_") ? damaged() : error;
+    }
+}
+
+function readHeader(line = ""): Header {
+    try {
+        return Header.parse(JSON.parse(line));
+    } catch {
+        throw damaged();
+    }
+}
+
+async function enforceEmpty(sql: Sql): Promise<void> {
+    if (await sql.row("SELECT FROM users LIMIT 1")) throw new SetupError("This database already has data. Restore into an empty one");
+}
+
+/** An older backup loads into the schema that it was made with, and is migrated from there. */
+async function layOutSchema(database: Database, { migrations }: Header): Promise<void> {
+    const applied = await appliedMigrations(database);
+    if (applied.length > 0) await enforceEmpty(database);
+    if (applied.length > migrations.length) throw new SetupError("This backup is from an earlier release. Restore it into a newly created database");
+    await migrate(database, migrations.length);
+}
+
+async function load(sql: Sql, lines: AsyncIterable<string>, progress: Progress): Promise<void> {
+    let [table, count] = ["", 0];
+    for await (const line of lines) {
+        if (line.startsWith("[")) {
+            if (!TABLES.includes(table)) throw damaged();
+            count += (await sql.rows(`INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1) RETURNING 1`, [line])).length;
+            continue;
+        }
+        if (table) progress(table, count);
+        [table, count] = [line.replaceAll('"', ""), 0];
+    }
+    // Read to the very end, because gzip's checksum is there.
+    if (table !== END_MARK) throw damaged();
+}
+
+export async function restore(database: Database, settings: Settings, file: string, progress: Progress): Promise<void> {
+    const lines = readLines(file);
+    const header = readHeader((await lines.next()).value);
+    refuseNewer(header.migrations, "backup");
+    const key = settings.SECRET_KEY ?? header.generatedKey;
+    const isSameKey = key !== undefined && new Secrets(key).keyCheck === header.keyCheck;
+    if (!key || (!isSameKey && !header.generatedKey)) throw new SetupError("Set SECRET_KEY to the key that this backup was made with");
+
+    await layOutSchema(database, header);
+    await database.transaction(async sql => {
+        await sql.rows("LOCK users");
+        await enforceEmpty(sql);
+        for (const step of ["SET CONSTRAINTS ALL DEFERRED", "DELETE FROM platform", "DELETE FROM holidays", "DELETE FROM throttles"]) await sql.rows(step);
+        await load(sql, lines, progress);
+        if (!isSameKey) await changeKey(sql, new Secrets(header.generatedKey!), new Secrets(key));
+        if (!settings.SECRET_KEY) saveKey(settings.DATA_DIR, key);
+    });
+    await migrate(database);
+    await database.rows("ANALYZE");
+}
