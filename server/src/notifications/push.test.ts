@@ -60,7 +60,7 @@ test("an outage stops no trade, and its pushes go out afterwards", async () => {
     await expect.poll(() => expo.refused).toBeGreaterThan(0);
     expo.isDown = false;
     await market.pass(2 * MINUTE_MS);
-    expect(await received()).toHaveLength(2);
+    expect(await received()).toEqual([expect.stringContaining("You have a new proposal")]);
 });
 
 test.each(["dead-ticket", "dead-receipt"])("a token is dropped on a %s", async name => {
