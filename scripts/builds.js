@@ -5,7 +5,7 @@ import { gzipSync } from "node:zlib";
 import { run, unlessUnchanged } from "./steps.js";
 
 const SHARED = ["package.json", "common/src", "scripts/builds.js"];
-const APP = ["src", "assets", "public", "index.ts", "app.json", "package.json"].map(path => `mobile/${path}`);
+const APP = ["src", "assets", "public", "index.ts", "app.json", "app.config.js", "package.json"].map(path => `mobile/${path}`);
 const { resolve } = createRequire(new URL("../mobile/package.json", import.meta.url));
 
 export function buildServer() {
@@ -25,7 +25,7 @@ export function buildServer() {
 export function buildWebApp() {
     const folder = "server/dist/web";
     return unlessUnchanged("Building the web app", { inputs: [...SHARED, ...APP], stamp: `${folder}/.built` }, async () => {
-        await run(`expo export --platform web --output-dir ../${folder}`, { cwd: "mobile", env: { NODE_ENV: "production" } });
+        await run(`expo export --platform web --output-dir ../${folder}`, { cwd: "mobile", env: { NODE_ENV: "production", WEB_BASE_PATH: "/app" } });
         copyFileSync(resolve("canvaskit-wasm/bin/full/canvaskit.wasm"), join(folder, "canvaskit.wasm"));
         for (const file of readdirSync(folder, { recursive: true }).filter(file => /\.(js|css|wasm|ttf)$/.test(file))) {
             writeFileSync(join(folder, `${file}.gz`), gzipSync(readFileSync(join(folder, file)), { level: 9 }));

@@ -1,0 +1,16 @@
+import { listenForPushes } from "@/services/push";
+import { onSignOut } from "@/services/session";
+import { stayConnected } from "@/services/stay-connected";
+import { applyEvents } from "./apply-events";
+import { forgetWritingOf, runOutbox } from "./outbox";
+import { keepSavedCopies } from "./saved-copies";
+
+/** Starts what runs for the whole life of the app. */
+export function startServices(): void {
+    keepSavedCopies();
+    applyEvents();
+    runOutbox();
+    onSignOut(forgetWritingOf);
+    listenForPushes();
+    stayConnected();
+}
