@@ -1,3 +1,4 @@
+import type { Message } from "./api/entities";
 import { MAX_AMOUNT, MAX_EXPIRY_DAYS, MIN_AGE } from "./limits";
 import { invalid, type Refusal } from "./refusals";
 import { shiftDay, type Day } from "./seoul-time";
@@ -29,6 +30,10 @@ interface Lots {
 }
 
 const SURPRISING_PRICE_PERCENT = 30;
+
+export function termsOf(proposal: Message): Terms {
+    return { price: proposal.proposalPrice!, quantity: proposal.proposalQty! };
+}
 
 export function isLive(status: OrderStatus): boolean {
     return status === "open" || status === "negotiating" || status === "suspended";

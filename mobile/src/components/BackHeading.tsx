@@ -10,27 +10,30 @@ import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Type } from "./Type";
 
-const styles = StyleSheet.create({ card: { paddingVertical: 6, gap: 6 }, back: { marginLeft: -10, marginRight: -10 } });
+const styles = StyleSheet.create({ card: { paddingVertical: 6, gap: 6 }, edge: { marginHorizontal: -10 } });
 
 interface Props {
     title: string;
     subtitle?: ReactNode;
     before?: ReactNode;
     after?: ReactNode;
+    /** An icon button, opposite Back. */
+    corner?: ReactNode;
 }
 
-export function BackHeading({ title, subtitle, before, after, children }: PropsWithChildren<Props>): ReactNode {
+export function BackHeading({ title, subtitle, before, after, corner, children }: PropsWithChildren<Props>): ReactNode {
     return (
         <Band at="top">
             <Card style={styles.card}>
                 <Row>
-                    <Row style={styles.back}><IconButton icon="chevron-left" label={useWords(generalWords).back} onPress={goBack} /></Row>
+                    <Row style={styles.edge}><IconButton icon="chevron-left" label={useWords(generalWords).back} onPress={goBack} /></Row>
                     {before}
                     <Fill>
                         <Type size="strong" role="heading" numberOfLines={2}>{title}</Type>
                         {subtitle !== undefined && <Type size="caption" numberOfLines={2}>{subtitle}</Type>}
                     </Fill>
                     {after}
+{corner && <Row style={styles.edge}>{corner}</Row>}
                 </Row>
                 {children}
             </Card>

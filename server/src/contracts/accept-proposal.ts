@@ -1,4 +1,4 @@
-import { CONFIRMATION_HOURS, foldText, HOUR_MS, invalid, refuse, shiftInstant, type Contract, type Terms } from "@unlisted/common";
+import { CONFIRMATION_HOURS, foldText, HOUR_MS, invalid, refuse, shiftInstant, termsOf, type Contract, type Terms } from "@unlisted/common";
 import { newId } from "../database/ids";
 import type { Desk, Person } from "../desk/desk";
 import { availableShares, ensureHolding, reserveShares } from "../holdings/holdings";
@@ -50,7 +50,7 @@ export async function acceptProposal(command: SignedCommand, { id }: { id: strin
     const { desk, thread, proposal } = await openProposal(command, id, "receiver");
     enforceTradable(command, desk);
     const { order } = desk;
-    const terms = { price: proposal.proposalPrice!, quantity: proposal.proposalQty! };
+    const terms = termsOf(proposal);
     const [owner, initiator] = [desk.personOf(thread.row.ownerId), desk.personOf(thread.row.initiatorId)];
     const [buyer, seller] = order.side === "buy" ? [owner, initiator] : [initiator, owner];
 

@@ -1,4 +1,4 @@
-import { checkLot, type CloseReason, type Message, type StepDetails, type SystemCode } from "@unlisted/common";
+import { checkLot, termsOf, type CloseReason, type Message, type StepDetails, type SystemCode } from "@unlisted/common";
 import type { Command } from "../database/command";
 import { newId } from "../database/ids";
 import { changeable } from "../database/tables";
@@ -51,7 +51,7 @@ export function closeProposal(command: Command, thread: Thread, proposalStatus: 
     command.announce(proposal, () => [tell(partiesOf(thread), "proposal.updated", proposal)]);
     thread.pending = null;
     if (thread.lastMessage.id === proposal.id) thread.lastMessage = proposal;
-    if (code) addSystemLine(command, thread, code, { price: proposal.proposalPrice!, quantity: proposal.proposalQty! });
+    if (code) addSystemLine(command, thread, code, termsOf(proposal));
     changeThread(command, thread, { turnOf: [] });
 }
 

@@ -1,0 +1,21 @@
+import type { contractWords } from "@/words/contract";
+import { partiesToAct, type Contract, type Party } from "@unlisted/common";
+
+export type Stage = keyof typeof contractWords.en.stages;
+
+export interface PartyView {
+    contract: Contract;
+    party: Party;
+}
+
+export function partyOf(contract: Contract, userId: string): Party {
+    return contract.buyerId === userId ? "buyer" : "seller";
+}
+
+/** Where an active contract stands for one of its parties. */
+export function stageOf({ contract, party }: PartyView): Stage {
+    const isMyTurn = partiesToAct(contract).includes(party);
+    if (contract.state === "awaiting_confirmation") return isMyTurn ? "confirm" : "awaitConfirmation";
+    if (contract.state === "awaiting_settlement") return party === "seller" ? "awaitPayment" : isMyTurn ? "pay" : "paymentReported";
+    return party === "buyer" ? "awaitShares" : isMyTurn ? "deliver" : "sharesReported";
+}

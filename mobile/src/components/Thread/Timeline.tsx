@@ -1,0 +1,69 @@
+import { contiguousSeq, loadEarlier } from "@/data/messages";
+import { useOutbox } from "@/data/outbox";
+import { useReadMark } from "@/data/read-mark";
+import { useMe } from "@/services/session";
+import { GAP } from "@/theme/theme";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { Message, Negotiation } from "@unlisted/common";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { Shortcuts } from "./Shortcuts";
+import { toTimelineRows, type TimelineRow } from "./timeline-rows";
+import { TimelineItem } from "./TimelineItem";
+import { useUnreadAtOpening } from "./use-unread-at-opening";
+
+/** As a share of the list's height. */
+const NEAR_END = 0.2;
+const KEEP_PLACE = { startRenderingFromBottom: true, autoscrollToBottomThreshold: NEAR_END, animateAutoScrollToBottom: false };
+const styles = StyleSheet.create({ content: { paddingHorizontal: GAP, paddingBottom: 6 } });
+
+const renderRow = ({ item }: { item: TimelineRow }): ReactElement => <TimelineItem {...item} />;
+
+export function Timeline({ thread, messages }: { thread: Negotiation; messages: Message[] }): ReactNode {
+    const { id, theirReadSeq } = thread;
+    const list = useRef<FlashListRef<TimelineRow>>(null);
+    const myId = useMe().id;
+    const outbox = useOutbox(useShallow(all => all.filter(unsent => unsent.negotiationId === id)));
+    const unreadAtOpening = useUnreadAtOpening(thread);
+    const rows = toTimelineRows(messages, outbox, { myId, theirReadSeq, unreadAtOpening });
+    const pendingIndex = rows.findIndex(row => row.kind === "pending");
+    const [isAtEnd, setAtEnd] = useState(true);
+    const [offScreenId, setOffScreenId] = useState<string>();
+    useReadMark(thread, isAtEnd ? contiguousSeq(messages) : 0);
+
+    const justSent = outbox.at(-1)?.clientId;
+    useEffect(() => void (justSent && list.current?.scrollToEnd({ animated: false })), [justSent]);
+
+    const followScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+        const { startIndex = 0, endIndex = Infinity } = list.current?.computeVisibleIndices() ?? {};
+        setAtEnd(contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + NEAR_END));
+        setOffScreenId(pendingIndex < startIndex || pendingIndex > endIndex ? rows[pendingIndex]?.id : undefined);
+    };
+
+    return (
+        <>
+            <FlashList
+                ref={list}
+                testID="timeline"
+                data={rows}
+                renderItem={renderRow}
+                keyExtractor={row => row.id}
+                getItemType={row => row.kind}
+                maintainVisibleContentPosition={KEEP_PLACE}
+                onStartReached={() => void loadEarlier(id).catch(() => undefined)}
+                onStartReachedThreshold={1}
+                onScroll={followScroll}
+                keyboardShouldPersistTaps="handled"
+                tabIndex={0}
+                contentContainerStyle={styles.content}
+            />
+            <Shortcuts
+                pending={thread.pendingProposal?.id === offScreenId ? thread.pendingProposal : null}
+                unread={isAtEnd ? undefined : messages.filter(({ seq, senderId }) => seq > thread.myReadSeq && senderId && senderId !== myId).length}
+                onPending={() => void list.current?.scrollToIndex({ index: pendingIndex, viewPosition: 0.5 })}
+                onLatest={() => list.current?.scrollToEnd({ animated: false })}
+            />
+        </>
+    );
+}
