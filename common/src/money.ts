@@ -10,6 +10,10 @@ export function formatWon(value: number): string {
     return `${value < 0 ? MINUS : ""}₩${formatCount(Math.abs(value))}`;
 }
 
+export function formatPrice(value: number | null): string {
+    return value === null ? "—" : formatWon(value);
+}
+
 export function withSign(value: number, format: (value: number) => string): string {
     return (value > 0 ? "+" : "") + format(value);
 }
