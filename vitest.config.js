@@ -1,7 +1,12 @@
 import { defineConfig } from "vitest/config";
 import { initdb } from "./scripts/programs.js";
 
-const server = { include: ["server/**/*.test.ts"], testTimeout: 120_000, hookTimeout: 60_000, expect: { poll: { timeout: 15_000, interval: 20 } } };
+const server = {
+    include: ["server/**/*.test.ts"],
+    testTimeout: 120_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000, interval: 20 } },
+};
 const embedded = { ...server, name: "embedded", exclude: ["**/*.postgres.test.ts"], globalSetup: "testing/embedded-setup.ts" };
 const postgres = { ...server, name: "postgres", exclude: ["**/*.embedded.test.ts"], globalSetup: "testing/postgres-setup.ts" };
 const rules = { name: "rules", include: ["common/**/*.test.ts"] };

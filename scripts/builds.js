@@ -9,23 +9,39 @@ const APP = ["src", "assets", "public", "index.ts", "app.json", "app.config.js",
 const { resolve } = createRequire(new URL("../mobile/package.json", import.meta.url));
 
 export function buildServer() {
-    return unlessUnchanged("Building the server", { inputs: [...SHARED, "server/src"], stamp: "server/dist/.built" }, async () => {
-        mkdirSync("server/dist/fonts", { recursive: true });
-        for (const file of readdirSync("server/dist")) if (file.endsWith(".js")) rmSync(join("server/dist", file));
-        for (const font of ["Pretendard-Regular.otf", "Pretendard-SemiBold.otf"]) {
-            copyFileSync(resolve(`pretendard/dist/public/static/${font}`), `server/dist/fonts/${font}`);
-        }
-        copyFileSync(resolve("pretendard/dist/LICENSE.txt"), "server/dist/fonts/LICENSE.txt");
-        const { build } = await import("esbuild");
-        const external = Object.keys(JSON.parse(readFileSync("package.json", "utf8")).dependencies);
-        await build({ entryPoints: ["server/src/main.ts"], outdir: "server/dist", bundle: true, splitting: true, format: "esm", platform: "node", target: "node20", external });
-    });
+    return unlessUnchanged(
+        "Building the server",
+        { inputs: [...SHARED, "server/src"], stamp: "server/dist/.built" },
+        async () => {
+            mkdirSync("server/dist/fonts", { recursive: true });
+            for (const file of readdirSync("server/dist")) if (file.endsWith(".js")) rmSync(join("server/dist", file));
+            for (const font of ["Pretendard-Regular.otf", "Pretendard-SemiBold.otf"]) {
+                copyFileSync(resolve(`pretendard/dist/public/static/${font}`), `server/dist/fonts/${font}`);
+            }
+            copyFileSync(resolve("pretendard/dist/LICENSE.txt"), "server/dist/fonts/LICENSE.txt");
+            const { build } = await import("esbuild");
+            const external = Object.keys(JSON.parse(readFileSync("package.json", "utf8")).dependencies);
+            await build({
+                entryPoints: ["server/src/main.ts"],
+                outdir: "server/dist",
+                bundle: true,
+                splitting: true,
+                format: "esm",
+                platform: "node",
+                target: "node20",
+                external,
+            });
+        },
+    );
 }
 
 export function buildWebApp() {
     const folder = "server/dist/web";
     return unlessUnchanged("Building the web app", { inputs: [...SHARED, ...APP], stamp: `${folder}/.built` }, async () => {
-        await run(`expo export --platform web --output-dir ../${folder}`, { cwd: "mobile", env: { NODE_ENV: "production", WEB_BASE_PATH: "/app" } });
+        await run(`expo export --platform web --output-dir ../${folder}`, {
+            cwd: "mobile",
+            env: { NODE_ENV: "production", WEB_BASE_PATH: "/app" },
+        });
         copyFileSync(resolve("canvaskit-wasm/bin/full/canvaskit.wasm"), join(folder, "canvaskit.wasm"));
         for (const file of readdirSync(folder, { recursive: true }).filter(file => /\.(js|css|wasm|ttf)$/.test(file))) {
             writeFileSync(join(folder, `${file}.gz`), gzipSync(readFileSync(join(folder, file)), { level: 9 }));

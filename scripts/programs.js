@@ -8,7 +8,13 @@ function find(names, otherFolders = []) {
     return folders.flatMap(folder => names.map(name => join(folder, name))).find(existsSync);
 }
 
-export const chromium = find(["chromium", "chromium-browser", "google-chrome", "Google Chrome"], ["/Applications/Google Chrome.app/Contents/MacOS"]);
+export const chromium = find(
+    ["chromium", "chromium-browser", "google-chrome", "Google Chrome"],
+    ["/Applications/Google Chrome.app/Contents/MacOS"],
+);
 
 const debianVersions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES).sort((a, b) => b - a) : [];
-export const initdb = find(["initdb"], debianVersions.map(version => join(DEBIAN_POSTGRES, version, "bin")));
+export const initdb = find(
+    ["initdb"],
+    debianVersions.map(version => join(DEBIAN_POSTGRES, version, "bin")),
+);

@@ -34,7 +34,12 @@ export async function timed(title, work) {
 }
 
 function fingerprint(paths) {
-    const within = path => (statSync(path).isDirectory() ? readdirSync(path).sort().flatMap(name => within(join(path, name))) : [path]);
+    const within = path =>
+        statSync(path).isDirectory()
+            ? readdirSync(path)
+                  .sort()
+                  .flatMap(name => within(join(path, name)))
+            : [path];
     const files = paths.flatMap(within).filter(file => !file.includes(".test."));
     return files.reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash("sha256")).digest("hex");
 }

@@ -5,7 +5,8 @@ import { fail, install, run, timed } from "./steps.js";
 const failures = [];
 
 async function check(title, command, options) {
-    const showTotals = output => output.match(/^\W*(\d+m)?\s*(Tests\b.*|\d+ passed.*)$/gm)?.forEach(line => console.log(`${title}: ${line.trim()}`));
+    const showTotals = output =>
+        output.match(/^\W*(\d+m)?\s*(Tests\b.*|\d+ passed.*)$/gm)?.forEach(line => console.log(`${title}: ${line.trim()}`));
     await timed(title, () => run(command, options).then(showTotals)).catch(error => {
         console.error(error.message);
         failures.push(title);
@@ -26,7 +27,9 @@ async function checkServer() {
 async function checkApp() {
     await buildWebApp();
     await check("App tests on iOS and Android", "jest --maxWorkers 2", { cwd: "mobile" });
-    await check("iOS and Android bundles", "expo export -p ios -p android --no-bytecode --output-dir ../.cache/phones", { cwd: "mobile" });
+    await check("iOS and Android bundles", "expo export -p ios -p android --no-bytecode --output-dir ../.cache/phones", {
+        cwd: "mobile",
+    });
 }
 
 await install().then(buildServer).catch(fail);

@@ -19,9 +19,30 @@ export async function sceneForEveryRoute(market) {
     const values = {
         ...market.terms(company, { side: "buy" }),
         ...{ name: "Name", sector: "Sector", founded: 2020, employees: 1, shareClass: "Common", parValue: 100, tickSize: 100 },
-        ...{ email: "someone@example.com", password: PASSWORD, refreshToken: "none", currentPassword: "wrong", newPassword: PASSWORD },
-        ...{ legalName: "Name", birthDate: "1990-03-01", bankName: "Bank", bankAccount: "1234567890", broker: "Broker", number: "1234567890" },
-        ...{ title: "Title", body: "Body", reason: "Reason", text: "Name\t1000", rows: [], token: "ExponentPushToken[test]", date: "2027-12-30" },
+        ...{
+            email: "someone@example.com",
+            password: PASSWORD,
+            refreshToken: "none",
+            currentPassword: "wrong",
+            newPassword: PASSWORD,
+        },
+        ...{
+            legalName: "Name",
+            birthDate: "1990-03-01",
+            bankName: "Bank",
+            bankAccount: "1234567890",
+            broker: "Broker",
+            number: "1234567890",
+        },
+        ...{
+            title: "Title",
+            body: "Body",
+            reason: "Reason",
+            text: "Name\t1000",
+            rows: [],
+            token: "ExponentPushToken[test]",
+            date: "2027-12-30",
+        },
         ...{ version: 1, seq: 1, amount: 1, depositorName: "Name", businessDays: 1, expectedQuantity: 0 },
     };
     return { ...scene, inputFor: name => ({ ...values, id: ids[/(\w+)\/:id/.exec(name)?.[1]] }) };

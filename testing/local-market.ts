@@ -26,7 +26,11 @@ export class LocalMarket extends Market {
 
     async listen() {
         const lines = new Writable({ write: (line, _encoding, done) => done(void this.logLines.push(String(line))) });
-        const options = { clock: () => this.clock(), log: createLog("info", lines), sweepPauseMs: this.startTime ? NEVER_MS : undefined };
+        const options = {
+            clock: () => this.clock(),
+            log: createLog("info", lines),
+            sweepPauseMs: this.startTime ? NEVER_MS : undefined,
+        };
         Object.assign(this, await startServer(readSettings(this.environment), options));
         this.environment.PORT = new URL(this.url).port;
     }
@@ -38,7 +42,11 @@ export class LocalMarket extends Market {
     }
 
     async addOperator(email) {
-        await createUser(this.services.database, { email, passwordHash: await hashPassword(PASSWORD), role: "operator" }, this.services.now());
+        await createUser(
+            this.services.database,
+            { email, passwordHash: await hashPassword(PASSWORD), role: "operator" },
+            this.services.now(),
+        );
         return new Person(this, email).signIn();
     }
 
@@ -71,6 +79,9 @@ export class LocalMarket extends Market {
 
     /** Broken invariants, and errors in the log, which include deadlocks that were retried. */
     async faults() {
-        return [...(await this.services.database.snapshot(audit)), ...this.logLines.splice(0).filter(line => line.includes('"level":50'))];
+        return [
+            ...(await this.services.database.snapshot(audit)),
+            ...this.logLines.splice(0).filter(line => line.includes('"level":50')),
+        ];
     }
 }

@@ -38,7 +38,12 @@ export class Market {
 
     async applicant(legalName = "박지원") {
         const person = await this.newcomer();
-        await person.call("POST /me/verification", { legalName, birthDate: "1990-03-01", bankName: "Test Bank", bankAccount: "110-234-567890" });
+        await person.call("POST /me/verification", {
+            legalName,
+            birthDate: "1990-03-01",
+            bankName: "Test Bank",
+            bankAccount: "110-234-567890",
+        });
         return person;
     }
 
@@ -54,11 +59,24 @@ export class Market {
     }
 
     give(person, company, quantity) {
-        return this.operator.call("PUT /admin/investors/:id/holdings/:companyId", { id: person.id, companyId: company.id, quantity, expectedQuantity: 0 });
+        return this.operator.call("PUT /admin/investors/:id/holdings/:companyId", {
+            id: person.id,
+            companyId: company.id,
+            quantity,
+            expectedQuantity: 0,
+        });
     }
 
     terms(company, terms) {
-        return { companyId: company.id, side: "sell", quantity: 10, price: 20_000, minLot: 1, expiresAt: this.day(30), ...terms };
+        return {
+            companyId: company.id,
+            side: "sell",
+            quantity: 10,
+            price: 20_000,
+            minLot: 1,
+            expiresAt: this.day(30),
+            ...terms,
+        };
     }
 
     /** Takes a seller with 100 shares and a buyer as far as `stage`. Anything in `given` is used in place of a new one. */
@@ -77,7 +95,8 @@ export class Market {
         if (reaches("thread")) scene.thread = await initiator.propose(scene.order, lot);
         if (reaches("awaiting_confirmation")) scene.contract = await owner.accept(scene.thread);
         const id = scene.contract?.id;
-        if (reaches("awaiting_settlement")) for (const party of [owner, initiator]) scene.contract = await party.call("POST /contracts/:id/confirm", { id });
+        if (reaches("awaiting_settlement"))
+            for (const party of [owner, initiator]) scene.contract = await party.call("POST /contracts/:id/confirm", { id });
         if (reaches("paid")) scene.contract = await this.operator.call("POST /admin/contracts/:id/paid", { id });
         if (reaches("settled")) scene.contract = await this.operator.call("POST /admin/contracts/:id/delivered", { id });
         return { ...scene, id };

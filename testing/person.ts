@@ -60,6 +60,7 @@ export class Person extends ApiCaller {
     contract = ({ id }) => this.call("GET /contracts/:id", { id });
     messages = ({ id, negotiationId = id }) => this.list("GET /negotiations/:id/messages", { id: negotiationId, after: 0 });
     holding = async ({ id, companyId = id }) => (await this.list("GET /me/holdings", { companyId }))[0];
-    propose = (order, quantity = order.remaining, price = order.price) => this.call("POST /orders/:id/negotiations", { id: order.id, price, quantity });
+    propose = (order, quantity = order.remaining, price = order.price) =>
+        this.call("POST /orders/:id/negotiations", { id: order.id, price, quantity });
     accept = thread => this.call("POST /proposals/:id/accept", { id: thread.lastProposalId });
 }

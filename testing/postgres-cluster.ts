@@ -18,13 +18,19 @@ export async function startCluster({ fsync = false } = {}) {
     // PostgreSQL refuses to run as root.
     const owner = process.getuid() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
     if (owner.uid) chownSync(folder, NOBODY, NOBODY);
-    const run = (name, ...args) => promisify(execFile)(postgresProgram(name), ["-D", "data", ...args], { cwd: folder, ...owner });
+    const run = (name, ...args) =>
+        promisify(execFile)(postgresProgram(name), ["-D", "data", ...args], { cwd: folder, ...owner });
     const settings = `-p ${port} -h 127.0.0.1 -k '' -c fsync=${fsync} -c max_connections=300 -c shared_buffers=${fsync ? "1GB" : "128MB"}`;
     const start = () => run("pg_ctl", "-l", "log", "-o", settings, "start");
     const crash = () => run("pg_ctl", "-m", "immediate", "stop");
     await run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--locale=C", "--no-sync");
     await start();
-    return { url: `postgres://postgres@127.0.0.1:${port}`, start, crash, remove: () => crash().finally(() => removeFolder(folder)) };
+    return {
+        url: `postgres://postgres@127.0.0.1:${port}`,
+        start,
+        crash,
+        remove: () => crash().finally(() => removeFolder(folder)),
+    };
 }
 
 export async function query(url, text, values) {

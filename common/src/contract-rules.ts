@@ -5,7 +5,15 @@ import { foldText } from "./typed-input";
 
 type Progress = Pick<
     Contract,
-    "state" | "deadline" | "buyerConfirmedAt" | "sellerConfirmedAt" | "paymentReport" | "sharesReport" | "amount" | "held" | "received"
+    | "state"
+    | "deadline"
+    | "buyerConfirmedAt"
+    | "sellerConfirmedAt"
+    | "paymentReport"
+    | "sharesReport"
+    | "amount"
+    | "held"
+    | "received"
 >;
 
 export function isActive(state: ContractState): boolean {
@@ -54,4 +62,9 @@ export function canCancelTogether(contract: Progress): boolean {
 export function isBuyersName(depositorName: string, contract: Pick<Contract, "buyerName" | "paymentRef">): boolean {
     const lettersOf = (text: string): string => foldText(text).replace(/[^\p{L}\p{N}]/gu, "");
     return lettersOf(depositorName).replace(contract.paymentRef.toLowerCase(), "") === lettersOf(contract.buyerName);
+}
+
+/** Whether any cell of a bank statement's row, or any word in one, is the buyer's name. */
+export function namesBuyer(cells: string[], contract: Pick<Contract, "buyerName" | "paymentRef">): boolean {
+    return cells.flatMap(cell => [cell, ...cell.split(/[ /]/)]).some(name => isBuyersName(name, contract));
 }

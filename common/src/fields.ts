@@ -53,9 +53,13 @@ export const fields = {
     day: (typed: string): Day | Refusal => parseDay(typed) ?? invalid.day(),
     accountNumber: (typed: string): string | Refusal => parseAccountNumber(typed) ?? invalid.accountNumber(),
     newPassword: (typed: string): string | Refusal =>
-        countCharacters(typed.slice(0, limits.MAX_PASSWORD_LENGTH)) < limits.MIN_PASSWORD_LENGTH ? invalid.password() : password(typed),
+        countCharacters(typed.slice(0, limits.MAX_PASSWORD_LENGTH)) < limits.MIN_PASSWORD_LENGTH
+            ? invalid.password()
+            : password(typed),
     email: (typed: string): string | Refusal => {
         const email = typed.trim().toLowerCase();
-        return email.length <= 254 && !UNSTORABLE.test(email) && /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email) ? email : invalid.email();
+        return email.length <= 254 && !UNSTORABLE.test(email) && /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email)
+            ? email
+            : invalid.email();
     },
 };

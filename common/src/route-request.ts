@@ -18,5 +18,8 @@ export function routeRequest(name: RouteName, input: object = {}): RouteRequest 
     });
     if (values.size === 0) return { method, url: path };
     if (method !== "GET") return { method, url: path, data: Object.fromEntries(values) };
-    return { method, url: `${path}?${new URLSearchParams([...values].map(([key, value]): [string, string] => [key, String(value)])).toString()}` };
+    return {
+        method,
+        url: `${path}?${new URLSearchParams([...values].map(([key, value]): [string, string] => [key, String(value)])).toString()}`,
+    };
 }

@@ -56,7 +56,7 @@ export function hasPassed(deadline: Instant, now: Instant): boolean {
 
 export function businessDayAfter(day: Day, count: number, holidays: readonly Day[]): Day {
     let reached = day;
-    for (let left = count; left > 0; ) {
+    for (let left = count; left > 0;) {
         reached = shiftDay(reached, 1);
         if (weekdayOf(reached) % 6 !== 0 && !holidays.includes(reached)) left--;
     }

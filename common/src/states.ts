@@ -3,7 +3,14 @@ export const PARTIES = ["buyer", "seller"] as const;
 export const VERIFICATIONS = ["pending", "verified", "rejected"] as const;
 export const ORDER_STATUSES = ["open", "negotiating", "filled", "cancelled", "expired", "suspended"] as const;
 export const NEGOTIATION_STATES = ["open", "agreed", "declined", "withdrawn", "closed"] as const;
-export const CONTRACT_STATES = ["awaiting_confirmation", "awaiting_settlement", "paid", "delivered", "settled", "failed"] as const;
+export const CONTRACT_STATES = [
+    "awaiting_confirmation",
+    "awaiting_settlement",
+    "paid",
+    "delivered",
+    "settled",
+    "failed",
+] as const;
 export const PUSH_TOPICS = ["messages", "proposals", "contracts", "orders"] as const;
 export const CLOSE_REASONS = ["order_filled", "order_cancelled", "order_expired", "party_unavailable"] as const;
 export const STATEMENT_VERDICTS = ["exact", "short", "excess", "other_depositor", "already_recorded", "unmatched"] as const;

@@ -43,7 +43,10 @@ export function oppositeSide(side: Side): Side {
     return side === "buy" ? "sell" : "buy";
 }
 
-export function checkOrder(order: OrderTerms, { side, tickSize, today, available, current }: OrderSetting): Refusal | undefined {
+export function checkOrder(
+    order: OrderTerms,
+    { side, tickSize, today, available, current }: OrderSetting,
+): Refusal | undefined {
     const committed = current ? current.quantity - current.remaining : 0;
     const sellable = available + (current?.quantity ?? 0);
     const expiryInRange = order.expiresAt > today && order.expiresAt <= shiftDay(today, MAX_EXPIRY_DAYS);

@@ -13,7 +13,10 @@ export function parseDay(typed: string): Day | undefined {
     const text = typed.normalize("NFKC").trim();
     const match = /^(\d{4})(\d\d)(\d\d)$/.exec(text) ?? /^(\d{4}) ?[-./년 ] ?(\d\d?) ?[-./월 ] ?(\d\d?) ?[.일]?$/.exec(text);
     if (!match) return undefined;
-    const day = match.slice(1).map(part => part.padStart(2, "0")).join("-");
+    const day = match
+        .slice(1)
+        .map(part => part.padStart(2, "0"))
+        .join("-");
     const parsed = new Date(day);
     return day >= "1900" && !Number.isNaN(parsed.getTime()) && parsed.toISOString().startsWith(day) ? day : undefined;
 }

@@ -1,4 +1,12 @@
-import { createCipheriv, createDecipheriv, createHmac, createSecretKey, hkdfSync, randomBytes, type KeyObject } from "node:crypto";
+import {
+    createCipheriv,
+    createDecipheriv,
+    createHmac,
+    createSecretKey,
+    hkdfSync,
+    randomBytes,
+    type KeyObject,
+} from "node:crypto";
 
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
@@ -10,7 +18,8 @@ export class Secrets {
     private readonly sealingKey: KeyObject;
 
     constructor(secretKey: string) {
-        const derive = (use: string): KeyObject => createSecretKey(Buffer.from(hkdfSync("sha256", secretKey, "unlisted", use, 32)));
+        const derive = (use: string): KeyObject =>
+            createSecretKey(Buffer.from(hkdfSync("sha256", secretKey, "unlisted", use, 32)));
         this.signingKey = derive("sign");
         this.digestKey = derive("digest");
         this.sealingKey = derive("seal");

@@ -37,7 +37,11 @@ export interface RunningServer {
 
 async function listen(server: Server, host: string, port: number, setting: string): Promise<string> {
     await once(server.listen({ host, port, backlog: 4096 }), "listening").catch((error: NodeJS.ErrnoException) => {
-        throw new SetupError(error.code === "EADDRINUSE" ? `Port ${port} is already in use. Set ${setting} to another` : `Cannot listen on ${host}:${port} (${error.code})`);
+        throw new SetupError(
+            error.code === "EADDRINUSE"
+                ? `Port ${port} is already in use. Set ${setting} to another`
+                : `Cannot listen on ${host}:${port} (${error.code})`,
+        );
     });
     return `http://${host.includes(":") ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`;
 }
@@ -53,7 +57,8 @@ async function drain(server: Server): Promise<void> {
 }
 
 export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
-    if (!settings.SETTLEMENT_ACCOUNT) throw new SetupError("SETTLEMENT_ACCOUNT is required: the bank, number and holder that buyers pay");
+    if (!settings.SETTLEMENT_ACCOUNT)
+        throw new SetupError("SETTLEMENT_ACCOUNT is required: the bank, number and holder that buyers pay");
     const { clock = Date.now, log = createLog(settings.LOG_LEVEL), sweepPauseMs = 1000 } = options;
     const services: Services = {
         ...(await openStore(settings, log)),

@@ -23,7 +23,9 @@ export async function openStore(settings: Settings, log: Logger): Promise<Store>
         await database.rows("INSERT INTO platform (key_check) VALUES ($1) ON CONFLICT DO NOTHING", [secrets.keyCheck]);
         const { keyCheck, isSample } = await database.one<{ keyCheck: string; isSample: boolean }>("SELECT * FROM platform");
         if (keyCheck !== secrets.keyCheck) {
-            throw new SetupError("SECRET_KEY is not the key that this database was created with, so its account numbers cannot be read");
+            throw new SetupError(
+                "SECRET_KEY is not the key that this database was created with, so its account numbers cannot be read",
+            );
         }
         await seedHolidays(database);
         return { database, secrets, isSample };

@@ -6,7 +6,10 @@ import { id, text } from "./values";
 
 export const ClientFrame = z.discriminatedUnion("type", [
     z.object({ type: z.literal("auth"), data: z.object({ token: z.string(), language: z.enum(LANGUAGES).optional() }) }),
-    z.object({ type: z.literal("message.send"), data: z.object({ negotiationId: id, clientId: id, text: text(fields.message) }) }),
+    z.object({
+        type: z.literal("message.send"),
+        data: z.object({ negotiationId: id, clientId: id, text: text(fields.message) }),
+    }),
     z.object({ type: z.literal("typing"), data: z.object({ negotiationId: id }) }),
     z.object({ type: z.literal("companies.view"), data: z.object({ companyIds: z.array(id).max(300) }) }),
     z.object({ type: z.literal("ping") }),

@@ -6,58 +6,72 @@ const id = z.uuid();
 const int = z.int();
 const instant = z.iso.datetime();
 
-export const Disbursement = z.object({
-    id,
-    contractId: id,
-    kind: z.enum(["payout", "refund"]),
-    userId: id,
-    amount: int,
-    state: z.enum(["due", "sent", "void"]).describe("A refund is void once the deposit behind it is reversed"),
-    payeeName: z.string(),
-    companyName: z.string(),
-    paymentRef: z.string(),
-    createdAt: instant,
-    closedAt: instant.nullable(),
-}).meta({ id: "Disbursement" });
+export const Disbursement = z
+    .object({
+        id,
+        contractId: id,
+        kind: z.enum(["payout", "refund"]),
+        userId: id,
+        amount: int,
+        state: z.enum(["due", "sent", "void"]).describe("A refund is void once the deposit behind it is reversed"),
+        payeeName: z.string(),
+        companyName: z.string(),
+        paymentRef: z.string(),
+        createdAt: instant,
+        closedAt: instant.nullable(),
+    })
+    .meta({ id: "Disbursement" });
 export type Disbursement = z.infer<typeof Disbursement>;
 
-export const ContractEvent = z.object({
-    id,
-    code: z.enum([...SYSTEM_CODES, "shares_delivered", "securities_account_set"]),
-    state: z.enum(CONTRACT_STATES),
-    details: StepDetails,
-    actor: z.string().nullable().describe("An investor's legal name, an operator's email, or null for a deadline"),
-    at: instant,
-}).meta({ id: "ContractEvent" });
+export const ContractEvent = z
+    .object({
+        id,
+        code: z.enum([...SYSTEM_CODES, "shares_delivered", "securities_account_set"]),
+        state: z.enum(CONTRACT_STATES),
+        details: StepDetails,
+        actor: z.string().nullable().describe("An investor's legal name, an operator's email, or null for a deadline"),
+        at: instant,
+    })
+    .meta({ id: "ContractEvent" });
 export type ContractEvent = z.infer<typeof ContractEvent>;
 
-export const QueueSummary = z.object({
-    counts: z.object({ payment: int, delivery: int, disbursements: int, problems: int }),
-    totals: z.object({ received: int, held: int, due: int, sent: int }),
-    holidaysMissingFor: int.nullable().describe("A year within 90 days that has no holidays entered"),
-}).meta({ id: "QueueSummary" });
+export const QueueSummary = z
+    .object({
+        counts: z.object({ payment: int, delivery: int, disbursements: int, problems: int }),
+        totals: z.object({ received: int, held: int, due: int, sent: int }),
+        holidaysMissingFor: int.nullable().describe("A year within 90 days that has no holidays entered"),
+    })
+    .meta({ id: "QueueSummary" });
 export type QueueSummary = z.infer<typeof QueueSummary>;
 
 export const Holiday = z.object({ date: z.iso.date(), name: z.string() }).meta({ id: "Holiday" });
 export type Holiday = z.infer<typeof Holiday>;
 
-export const AuditEntry = z.object({ id, operator: z.string(), action: z.string(), input: z.record(z.string(), z.unknown()), at: instant }).meta({ id: "AuditEntry" });
+export const AuditEntry = z
+    .object({ id, operator: z.string(), action: z.string(), input: z.record(z.string(), z.unknown()), at: instant })
+    .meta({ id: "AuditEntry" });
 export type AuditEntry = z.infer<typeof AuditEntry>;
 
-export const StatementRow = z.object({
-    line: int,
-    when: z.string(),
-    amount: int,
-    description: z.string(),
-    verdict: z.enum(STATEMENT_VERDICTS),
-    recordedByHand: z.boolean().describe("Taken to be a deposit that an operator entered; it can still be recorded"),
-    contract: z.object({ id, paymentRef: z.string(), buyerName: z.string(), outstanding: int, received: int }).nullable(),
-}).meta({ id: "StatementRow" });
+export const StatementRow = z
+    .object({
+        line: int,
+        when: z.string(),
+        amount: int,
+        description: z.string(),
+        verdict: z.enum(STATEMENT_VERDICTS),
+        recordedByHand: z.boolean().describe("Taken to be a deposit that an operator entered; it can still be recorded"),
+        contract: z.object({ id, paymentRef: z.string(), buyerName: z.string(), outstanding: int, received: int }).nullable(),
+    })
+    .meta({ id: "StatementRow" });
 export type StatementRow = z.infer<typeof StatementRow>;
 
-export const StatementPreview = z.object({
-    amountChoices: z.array(z.object({ column: int, heading: z.string(), samples: z.array(z.string()) })).describe("Not empty when amountColumn must be given"),
-    rows: z.array(StatementRow),
-    skipped: int.describe("Withdrawals, titles and totals"),
-}).meta({ id: "StatementPreview" });
+export const StatementPreview = z
+    .object({
+        amountChoices: z
+            .array(z.object({ column: int, heading: z.string(), samples: z.array(z.string()) }))
+            .describe("Not empty when amountColumn must be given"),
+        rows: z.array(StatementRow),
+        skipped: int.describe("Withdrawals, titles and totals"),
+    })
+    .meta({ id: "StatementPreview" });
 export type StatementPreview = z.infer<typeof StatementPreview>;

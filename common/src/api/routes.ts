@@ -11,9 +11,15 @@ export type RouteName = keyof Routes;
 export type ReadRoute = Extract<RouteName, `GET ${string}`>;
 export type WriteRoute = Exclude<RouteName, ReadRoute>;
 
-type ParamNames<Path> = Path extends `${string}:${infer Rest}` ? (Rest extends `${infer Name}/${infer Tail}` ? Name | ParamNames<Tail> : Rest) : never;
+type ParamNames<Path> = Path extends `${string}:${infer Rest}`
+    ? Rest extends `${infer Name}/${infer Tail}`
+        ? Name | ParamNames<Tail>
+        : Rest
+    : never;
 type Params<Name extends RouteName> = Record<ParamNames<Name>, string>;
-type Values<Name extends RouteName> = Routes[Name] extends { body: infer Schema } | { query: infer Schema } ? Schema : z.ZodUnknown;
+type Values<Name extends RouteName> = Routes[Name] extends { body: infer Schema } | { query: infer Schema }
+    ? Schema
+    : z.ZodUnknown;
 
 /** Path parameters beside the query or body values, as a client gives them. */
 export type RouteInput<Name extends RouteName> = Params<Name> & z.input<Values<Name>>;

@@ -49,6 +49,8 @@ export const reasonBody = z.object({ reason: text(fields.reason) });
 export const pageSize = wholeInQuery(1, MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
 export const pageQuery = z.object({ cursor: z.string().max(2000).optional(), limit: pageSize });
 
-export function pageOf<Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
+export function pageOf<Item extends z.ZodType>(
+    item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
     return z.object({ items: z.array(item), next: z.string().nullable() });
 }

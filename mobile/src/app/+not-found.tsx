@@ -8,5 +8,11 @@ import type { ReactNode } from "react";
 
 export default function NotFoundScreen(): ReactNode {
     const words = useWords(generalWords);
-    return <Panel><Empty text={words.noSuchPage}><Button label={words.tabs.home} onPress={goHome} /></Empty></Panel>;
+    return (
+        <Panel>
+            <Empty text={words.noSuchPage}>
+                <Button label={words.tabs.home} onPress={goHome} />
+            </Empty>
+        </Panel>
+    );
 }

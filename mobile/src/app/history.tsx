@@ -12,11 +12,18 @@ import type { ReactNode } from "react";
 export default function HistoryScreen(): ReactNode {
     const words = useWords(accountWords);
     const contracts = useList("GET /contracts", { phase: "ended" });
-    const header = <><PeriodTotals /><Type size="caption">{words.finishedContracts}</Type></>;
+    const header = (
+        <>
+            <PeriodTotals />
+            <Type size="caption">{words.finishedContracts}</Type>
+        </>
+    );
     return (
         <Panel>
             <BackHeading title={words.history} />
-            <PagedList from={contracts} header={header} empty={words.noContracts}>{contract => <ContractRow card contract={contract} />}</PagedList>
+            <PagedList from={contracts} header={header} empty={words.noContracts}>
+                {contract => <ContractRow card contract={contract} />}
+            </PagedList>
         </Panel>
     );
 }

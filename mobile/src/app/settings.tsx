@@ -12,7 +12,11 @@ export default function SettingsScreen(): ReactNode {
     return (
         <Panel>
             <BackHeading title={useWords(accountWords).settings} />
-            <Scroll><PushTopics /><PushHint /><Preferences /></Scroll>
+            <Scroll>
+                <PushTopics />
+                <PushHint />
+                <Preferences />
+            </Scroll>
         </Panel>
     );
 }

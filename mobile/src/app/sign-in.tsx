@@ -11,8 +11,12 @@ const styles = StyleSheet.create({ corner: { alignSelf: "flex-end", margin: GAP 
 export default function SignInScreen(): ReactNode {
     return (
         <Panel>
-            <View style={styles.corner}><LanguageSwitch /></View>
-            <Scroll centred><SignInCard /></Scroll>
+            <View style={styles.corner}>
+                <LanguageSwitch />
+            </View>
+            <Scroll centred>
+                <SignInCard />
+            </Scroll>
         </Panel>
     );
 }

@@ -28,7 +28,13 @@ export default function VerifyScreen(): ReactNode {
                     route="POST /me/verification"
                     fields={{
                         legalName: { label: words.legalName, read: fields.name, initial: me.legalName ?? "" },
-                        birthDate: { label: words.birthDate, hint: "YYYYMMDD", read: fields.day, kind: "digits", initial: me.birthDate ?? "" },
+                        birthDate: {
+                            label: words.birthDate,
+                            hint: "YYYYMMDD",
+                            read: fields.day,
+                            kind: "digits",
+                            initial: me.birthDate ?? "",
+                        },
                         bankName: { label: words.bankName, read: fields.name, initial: me.bankName ?? "" },
                         bankAccount: { label: words.bankAccount, read: fields.accountNumber, kind: "digits" },
                     }}

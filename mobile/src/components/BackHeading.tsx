@@ -26,14 +26,22 @@ export function BackHeading({ title, subtitle, before, after, corner, children }
         <Band at="top">
             <Card style={styles.card}>
                 <Row>
-                    <Row style={styles.edge}><IconButton icon="chevron-left" label={useWords(generalWords).back} onPress={goBack} /></Row>
+                    <Row style={styles.edge}>
+                        <IconButton icon="chevron-left" label={useWords(generalWords).back} onPress={goBack} />
+                    </Row>
                     {before}
                     <Fill>
-                        <Type size="strong" role="heading" numberOfLines={2}>{title}</Type>
-                        {subtitle !== undefined && <Type size="caption" numberOfLines={2}>{subtitle}</Type>}
+                        <Type size="strong" role="heading" numberOfLines={2}>
+                            {title}
+                        </Type>
+                        {subtitle !== undefined && (
+                            <Type size="caption" numberOfLines={2}>
+                                {subtitle}
+                            </Type>
+                        )}
                     </Fill>
                     {after}
-{corner && <Row style={styles.edge}>{corner}</Row>}
+                    {corner && <Row style={styles.edge}>{corner}</Row>}
                 </Row>
                 {children}
             </Card>

@@ -5,7 +5,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Type } from "./Type";
 
-const useStyles = themed(palette => ({ badge: { minWidth: 19, paddingHorizontal: 5, paddingVertical: 2, borderRadius: 99, backgroundColor: palette.accent } }));
+const useStyles = themed(palette => ({
+    badge: { minWidth: 19, paddingHorizontal: 5, paddingVertical: 2, borderRadius: 99, backgroundColor: palette.accent },
+}));
 
 export function Badge({ count }: { count?: number }): ReactNode {
     const styles = useStyles();
@@ -13,7 +15,9 @@ export function Badge({ count }: { count?: number }): ReactNode {
     if (!count) return null;
     return (
         <View role="img" aria-label={words.unread(count)} style={styles.badge}>
-            <Type size="tiny" tone="onAccent" centred>{count > 99 ? "99+" : count}</Type>
+            <Type size="tiny" tone="onAccent" centred>
+                {count > 99 ? "99+" : count}
+            </Type>
         </View>
     );
 }

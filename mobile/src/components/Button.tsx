@@ -6,7 +6,17 @@ import { Tappable } from "./Tappable";
 import { Type } from "./Type";
 
 const useStyles = themed(palette => ({
-    button: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: 10, paddingVertical: 6, borderRadius: 16, borderWidth: 2, borderColor: palette.outline, maxWidth: "100%" },
+    button: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 6,
+        paddingHorizontal: 10,
+        paddingVertical: 6,
+        borderRadius: 16,
+        borderWidth: 2,
+        borderColor: palette.outline,
+        maxWidth: "100%",
+    },
     primary: { backgroundColor: palette.accent, borderColor: palette.accent },
     grow: { flexGrow: 1 },
 }));
@@ -29,9 +39,15 @@ export function Button({ label, onPress, icon, primary, danger, grow, disabled, 
     const isOffline = useIsOffline();
     const tone = primary ? "onAccent" : danger ? "danger" : "text";
     return (
-        <Tappable onPress={onPress} disabled={disabled || (writes && isOffline)} style={[styles.button, primary && styles.primary, grow && styles.grow]}>
+        <Tappable
+            onPress={onPress}
+            disabled={disabled || (writes && isOffline)}
+            style={[styles.button, primary && styles.primary, grow && styles.grow]}
+        >
             {icon && <Icon name={icon} tone={tone} size={14} />}
-            <Type size="strong" tone={tone} centred>{label}</Type>
+            <Type size="strong" tone={tone} centred>
+                {label}
+            </Type>
         </Tappable>
     );
 }

@@ -3,7 +3,10 @@ import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { Tappable } from "./Tappable";
 
-const useStyles = themed(palette => ({ card: { ...cardSurface(palette), padding: GAP, gap: 8 }, urgent: { borderColor: `${palette.turn}80` } }));
+const useStyles = themed(palette => ({
+    card: { ...cardSurface(palette), padding: GAP, gap: 8 },
+    urgent: { borderColor: `${palette.turn}80` },
+}));
 
 interface Props extends Pick<ViewProps, "children" | "style" | "testID"> {
     /** Waiting on the person. */

@@ -6,7 +6,15 @@ import { Row } from "./Row";
 import { Tappable } from "./Tappable";
 
 const useStyles = themed(palette => ({
-    box: { width: 22, height: 22, borderRadius: 7, borderWidth: 2, borderColor: palette.muted, alignItems: "center", justifyContent: "center" },
+    box: {
+        width: 22,
+        height: 22,
+        borderRadius: 7,
+        borderWidth: 2,
+        borderColor: palette.muted,
+        alignItems: "center",
+        justifyContent: "center",
+    },
     checked: { backgroundColor: palette.accent, borderColor: palette.accent },
 }));
 
@@ -21,7 +29,9 @@ export function CheckRow({ isChecked, disabled, onChange, children }: PropsWithC
     return (
         <Tappable role="checkbox" aria-checked={isChecked} disabled={disabled} onPress={() => onChange(!isChecked)}>
             <Row>
-                <View style={[styles.box, isChecked && styles.checked]}>{isChecked && <Icon name="check" tone="onAccent" size={12} />}</View>
+                <View style={[styles.box, isChecked && styles.checked]}>
+                    {isChecked && <Icon name="check" tone="onAccent" size={12} />}
+                </View>
                 {children}
             </Row>
         </Tappable>

@@ -10,7 +10,9 @@ export function Chip({ label, tone }: { label: string; tone?: Tone }): ReactNode
     const palette = usePalette();
     return (
         <View style={[styles.chip, { backgroundColor: tone ? `${palette[tone]}1f` : palette.raised }]}>
-            <Type size="caption" tone={tone ?? "text"} centred>{label}</Type>
+            <Type size="caption" tone={tone ?? "text"} centred>
+                {label}
+            </Type>
         </View>
     );
 }

@@ -7,12 +7,24 @@ import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Type } from "./Type";
 
-export function CopyRow({ label, value, copied = value, large }: { label: string; value: string; copied?: string; large?: boolean }): ReactNode {
+export function CopyRow({
+    label,
+    value,
+    copied = value,
+    large,
+}: {
+    label: string;
+    value: string;
+    copied?: string;
+    large?: boolean;
+}): ReactNode {
     return (
         <Row>
             <Fill>
                 <Type size="caption">{label}</Type>
-                <Type size={large ? "figure" : "body"} selectable>{value}</Type>
+                <Type size={large ? "figure" : "body"} selectable>
+                    {value}
+                </Type>
             </Fill>
             <IconButton icon="copy" label={useWords(generalWords).copy(label)} onPress={() => copy(copied)} />
         </Row>

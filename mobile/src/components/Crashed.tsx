@@ -9,5 +9,13 @@ import { Scroll } from "./Scroll";
 
 export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
     const words = useWords(generalWords);
-    return <Scroll centred><Card><Empty text={words.crashed}><Button label={words.tryAgain} onPress={retry} /></Empty></Card></Scroll>;
+    return (
+        <Scroll centred>
+            <Card>
+                <Empty text={words.crashed}>
+                    <Button label={words.tryAgain} onPress={retry} />
+                </Empty>
+            </Card>
+        </Scroll>
+    );
 }

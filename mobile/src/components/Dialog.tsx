@@ -12,7 +12,14 @@ import { Type } from "./Type";
 
 const useStyles = themed(palette => ({
     stage: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 16 },
-    dialog: { ...cardSurface(palette), backgroundColor: palette.panel, width: "100%", maxWidth: 440, flexShrink: 1, padding: 4 },
+    dialog: {
+        ...cardSurface(palette),
+        backgroundColor: palette.panel,
+        width: "100%",
+        maxWidth: 440,
+        flexShrink: 1,
+        padding: 4,
+    },
     heading: { paddingLeft: 10 },
 }));
 
@@ -24,7 +31,9 @@ export function Dialog({ title, children }: PropsWithChildren<{ title: string }>
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
             <View style={[styles.dialog, { marginTop: top + 16, marginBottom: bottom + 16 }]}>
                 <Row style={styles.heading}>
-                    <Type size="figure" role="heading" fill>{title}</Type>
+                    <Type size="figure" role="heading" fill>
+                        {title}
+                    </Type>
                     <IconButton icon="xmark" label={useWords(generalWords).close} onPress={dismiss} />
                 </Row>
                 <Scroll>{children}</Scroll>

@@ -7,7 +7,9 @@ const styles = StyleSheet.create({ empty: { padding: 14, gap: 12, alignItems: "c
 export function Empty({ text, children }: PropsWithChildren<{ text: string }>): ReactNode {
     return (
         <View style={styles.empty}>
-            <Type tone="muted" centred>{text}</Type>
+            <Type tone="muted" centred>
+                {text}
+            </Type>
             {children}
         </View>
     );

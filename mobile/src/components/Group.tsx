@@ -1,4 +1,4 @@
-import type { Listing } from "@/data/reads";
+import { listingOf, type Listing } from "@/data/reads";
 import { useWords } from "@/services/preferences";
 import { generalWords } from "@/words/general";
 import { Fragment, type ReactNode } from "react";
@@ -10,7 +10,7 @@ import { Rule } from "./Rule";
 import { Type } from "./Type";
 
 interface Props<Item> {
-    title: string;
+    title?: string;
     from: Listing<Item> | Item[];
     /** Without it, an empty group is not shown. */
     empty?: string;
@@ -21,7 +21,7 @@ interface Props<Item> {
 /** A titled card of rows, within a screen that scrolls. */
 export function Group<Item>({ title, from, empty, emptyAction, children }: Props<Item>): ReactNode {
     const words = useWords(generalWords);
-    const listing: Listing<Item> = Array.isArray(from) ? { data: from, error: null, refetch: () => from } : from;
+    const listing = Array.isArray(from) ? listingOf(from) : from;
     if (!empty && !listing.data?.length) return null;
     const row = (item: Item, index: number): ReactNode => (
         <Fragment key={(item as { id?: string }).id ?? index}>
@@ -31,9 +31,15 @@ export function Group<Item>({ title, from, empty, emptyAction, children }: Props
     );
     return (
         <>
-            <Type size="caption" role="heading" aria-level={2}>{title}</Type>
+            {title && (
+                <Type size="caption" role="heading" aria-level={2}>
+                    {title}
+                </Type>
+            )}
             <Card>
-                <Loaded from={listing}>{items => (items.length > 0 ? items.map(row) : <Empty text={empty!}>{emptyAction}</Empty>)}</Loaded>
+                <Loaded from={listing}>
+                    {items => (items.length > 0 ? items.map(row) : <Empty text={empty!}>{emptyAction}</Empty>)}
+                </Loaded>
                 {listing.loadMore && <Button label={words.showMore} onPress={listing.loadMore} />}
             </Card>
         </>

@@ -8,7 +8,12 @@ export type IconName = keyof typeof glyphs;
 
 export function Icon({ name, size = 16, tone = "muted" }: { name: IconName; size?: number; tone?: Tone }): ReactNode {
     return (
-        <Text aria-hidden selectable={false} allowFontScaling={false} style={{ fontFamily: "Icons", fontSize: size, color: usePalette()[tone] }}>
+        <Text
+            aria-hidden
+            selectable={false}
+            allowFontScaling={false}
+            style={{ fontFamily: "Icons", fontSize: size, color: usePalette()[tone] }}
+        >
             {String.fromCodePoint(glyphs[name])}
         </Text>
     );

@@ -23,11 +23,20 @@ export function ListRow({ title, detail, before, href, card, urgent, children }:
             {before}
             <Fill>
                 <Type>{title}</Type>
-                {detail !== undefined && <Type size="caption" numberOfLines={href ? 2 : undefined}>{detail}</Type>}
+                {detail !== undefined && (
+                    <Type size="caption" numberOfLines={href ? 2 : undefined}>
+                        {detail}
+                    </Type>
+                )}
             </Fill>
             {children}
         </Row>
     );
-    if (card) return <Card urgent={urgent} onPress={open}>{content}</Card>;
+    if (card)
+        return (
+            <Card urgent={urgent} onPress={open}>
+                {content}
+            </Card>
+        );
     return open ? <Tappable onPress={open}>{content}</Tappable> : content;
 }

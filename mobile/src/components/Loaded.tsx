@@ -9,5 +9,9 @@ import { Empty } from "./Empty";
 export function Loaded<Data>({ from, children }: { from: Reading<Data>; children: (data: Data) => ReactNode }): ReactNode {
     const words = useWords(generalWords);
     if (from.data !== undefined) return children(from.data);
-    return <Empty text={from.error?.message ?? words.loading}>{from.error && <Button label={words.tryAgain} onPress={from.refetch} />}</Empty>;
+    return (
+        <Empty text={from.error?.message ?? words.loading}>
+            {from.error && <Button label={words.tryAgain} onPress={from.refetch} />}
+        </Empty>
+    );
 }

@@ -9,7 +9,9 @@ export function Note({ text, tone, icon }: { text: string; tone?: Tone; icon?: I
     return (
         <Row role={tone === "danger" ? "alert" : undefined}>
             <Icon name={icon ?? (tone ? "triangle-exclamation" : "circle-info")} tone={tone} size={14} />
-            <Type size="caption" tone={tone}>{text}</Type>
+            <Type size="caption" tone={tone}>
+                {text}
+            </Type>
         </Row>
     );
 }

@@ -21,7 +21,9 @@ export function OverlayHost(): ReactNode {
     return (
         <Modal aria-label={words.dialog} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismiss}>
             <BlurView tint="dark" intensity={30} style={StyleSheet.absoluteFill} />
-            <GestureHandlerRootView key={serial} style={styles.scrim}>{content}</GestureHandlerRootView>
+            <GestureHandlerRootView key={serial} style={styles.scrim}>
+                {content}
+            </GestureHandlerRootView>
             <Toasts />
         </Modal>
     );

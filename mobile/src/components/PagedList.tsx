@@ -9,7 +9,10 @@ import { Loaded } from "./Loaded";
 const COLUMN_WIDTH = 380;
 // A row that arrives at the top should be seen, not scrolled past.
 const FROM_THE_TOP = { disabled: true };
-const styles = StyleSheet.create({ cell: { padding: GAP / 2, gap: GAP }, content: { padding: GAP / 2, paddingBottom: TAB_BAR_HEIGHT + 3 * GAP } });
+const styles = StyleSheet.create({
+    cell: { padding: GAP / 2, gap: GAP },
+    content: { padding: GAP / 2, paddingBottom: TAB_BAR_HEIGHT + 3 * GAP },
+});
 
 interface Props<Item> {
     from: Listing<Item>;
@@ -21,7 +24,14 @@ interface Props<Item> {
     children: (item: Item) => ReactElement;
 }
 
-export function PagedList<Item extends { id: string }>({ from, empty, emptyAction, header, grid, children }: Props<Item>): ReactNode {
+export function PagedList<Item extends { id: string }>({
+    from,
+    empty,
+    emptyAction,
+    header,
+    grid,
+    children,
+}: Props<Item>): ReactNode {
     const columns = Math.min(Math.floor(useWindowDimensions().width / COLUMN_WIDTH), 3);
     return (
         <FlashList

@@ -30,7 +30,11 @@ export function Panel({ wide, children }: PropsWithChildren<{ wide?: boolean }>)
             <SafeAreaView role="main" style={[styles.inset, wide && styles.wide]}>
                 <SampleLabel />
                 <View style={styles.panel}>
-                    {isOffline && <View role="alert" style={styles.banner}><Note tone="turn" icon="wifi" text={words.offline} /></View>}
+                    {isOffline && (
+                        <View role="alert" style={styles.banner}>
+                            <Note tone="turn" icon="wifi" text={words.offline} />
+                        </View>
+                    )}
                     {children}
                 </View>
             </SafeAreaView>

@@ -11,5 +11,11 @@ const styles = StyleSheet.create({ label: { marginTop: -6, marginBottom: 3 } });
 export function SampleLabel(): ReactNode {
     const words = useWords(generalWords);
     const { data } = useQuery({ queryKey: ["health"], queryFn: () => call("GET /health"), staleTime: "static" });
-    return data?.sample && <Type size="tiny" tone="turn" centred style={styles.label}>{words.sampleMarket}</Type>;
+    return (
+        data?.sample && (
+            <Type size="tiny" tone="turn" centred style={styles.label}>
+                {words.sampleMarket}
+            </Type>
+        )
+    );
 }

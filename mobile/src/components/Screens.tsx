@@ -23,9 +23,17 @@ export function Screens(): ReactNode {
     }, [isInside, destination]);
     return (
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().ground } }}>
-            <Stack.Protected guard={role === "investor"}>{INVESTOR_SCREENS.map(name => <Stack.Screen key={name} name={name} />)}</Stack.Protected>
-            <Stack.Protected guard={role === "operator"}><Stack.Screen name="operator" /></Stack.Protected>
-            <Stack.Protected guard={!role}><Stack.Screen name="sign-in" /></Stack.Protected>
+            <Stack.Protected guard={role === "investor"}>
+                {INVESTOR_SCREENS.map(name => (
+                    <Stack.Screen key={name} name={name} />
+                ))}
+            </Stack.Protected>
+            <Stack.Protected guard={role === "operator"}>
+                <Stack.Screen name="operator" />
+            </Stack.Protected>
+            <Stack.Protected guard={!role}>
+                <Stack.Screen name="sign-in" />
+            </Stack.Protected>
         </Stack>
     );
 }

@@ -14,18 +14,32 @@ const useStyles = themed(palette => ({
 interface Props<Value extends string> {
     label: string;
     options: Record<Value, string>;
+    counts?: Partial<Record<NoInfer<Value>, number>>;
     value: NoInfer<Value>;
     onChange: (value: NoInfer<Value>) => void;
 }
 
-export function Segments<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactNode {
+export function Segments<Value extends string>({ label, options, counts, value, onChange }: Props<Value>): ReactNode {
     const styles = useStyles();
     return (
         <View role="radiogroup" aria-label={label} style={styles.pill}>
-            <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.track}>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.track}
+            >
                 {(Object.keys(options) as Value[]).map(option => (
-                    <Tappable key={option} role="radio" aria-checked={option === value} onPress={() => onChange(option)} style={[styles.option, option === value && styles.chosen]}>
-                        <Type size="caption" tone={option === value ? "text" : "muted"} centred>{options[option]}</Type>
+                    <Tappable
+                        key={option}
+                        role="radio"
+                        aria-checked={option === value}
+                        onPress={() => onChange(option)}
+                        style={[styles.option, option === value && styles.chosen]}
+                    >
+                        <Type size="caption" tone={option === value ? "text" : "muted"} centred>
+                            {counts?.[option] ? `${options[option]} ${counts[option]}` : options[option]}
+                        </Type>
                     </Tappable>
                 ))}
             </ScrollView>

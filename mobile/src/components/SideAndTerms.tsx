@@ -6,5 +6,12 @@ import { Type } from "./Type";
 
 /** "Sell 60 × ₩45,000", for use within text. */
 export function SideAndTerms({ side, terms }: { side: Side; terms: Terms }): ReactNode {
-    return <><Type size="caption" tone={side}>{useWords(generalWords).sides[side]}</Type> {formatTerms(terms)}</>;
+    return (
+        <>
+            <Type size="caption" tone={side}>
+                {useWords(generalWords).sides[side]}
+            </Type>{" "}
+            {formatTerms(terms)}
+        </>
+    );
 }

@@ -16,7 +16,11 @@ export function Sum({ label, won, size = "figure" }: { label: string; won: numbe
     return (
         <View>
             <Fact size={size} label={label} value={isKnown ? formatWon(won) : "—"} />
-            {spoken && <Type size="caption" style={styles.spoken}>{spoken}</Type>}
+            {spoken && (
+                <Type size="caption" style={styles.spoken}>
+                    {spoken}
+                </Type>
+            )}
         </View>
     );
 }

@@ -13,7 +13,9 @@ export function TabHeading({ icon, title, children }: PropsWithChildren<{ icon: 
         <Band at="top">
             <Row style={styles.title}>
                 <Icon name={icon} tone="text" size={22} />
-                <Type size="title" role="heading">{title}</Type>
+                <Type size="title" role="heading">
+                    {title}
+                </Type>
             </Row>
             <Rule />
             {children}

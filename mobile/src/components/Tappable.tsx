@@ -15,12 +15,23 @@ interface Props extends Omit<PressableProps, "style" | "onPress"> {
 
 export function Tappable({ style, onPress, disabled, ...props }: Props): ReactNode {
     const depth = useSharedValue(0);
-    const pressed = useAnimatedStyle(() => ({ opacity: disabled ? 0.45 : 1 - 0.25 * depth.get(), transform: [{ scale: 1 - 0.03 * depth.get() }] }));
+    const pressed = useAnimatedStyle(() => ({
+        opacity: disabled ? 0.45 : 1 - 0.25 * depth.get(),
+        transform: [{ scale: 1 - 0.03 * depth.get() }],
+    }));
     const press = (): void => {
         if (Platform.OS !== "web") void impactAsync(ImpactFeedbackStyle.Light);
         onPress();
     };
     return (
-        <Springy role="button" {...props} disabled={disabled} onPress={press} onPressIn={() => depth.set(withSpring(1, SPRING))} onPressOut={() => depth.set(withSpring(0, SPRING))} style={[styles.target, style, pressed]} />
+        <Springy
+            role="button"
+            {...props}
+            disabled={disabled}
+            onPress={press}
+            onPressIn={() => depth.set(withSpring(1, SPRING))}
+            onPressOut={() => depth.set(withSpring(0, SPRING))}
+            style={[styles.target, style, pressed]}
+        />
     );
 }

@@ -7,7 +7,15 @@ import { TextInput, View, type TextInputProps } from "react-native";
 const useStyles = themed(palette => ({
     frame: { ...cardSurface(palette), flexDirection: "row", alignItems: "center" },
     focused: { borderColor: palette.muted },
-    input: { flex: 1, minWidth: 0, minHeight: TOUCH, paddingHorizontal: 10, paddingVertical: 11, fontSize: 16, color: palette.text },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: TOUCH,
+        paddingHorizontal: 10,
+        paddingVertical: 11,
+        fontSize: 16,
+        color: palette.text,
+    },
 }));
 
 export interface TextBoxProps extends TextInputProps {
@@ -26,7 +34,15 @@ export function TextBox({ label, before, after, style, Input = TextInput, ...pro
     return (
         <View style={[styles.frame, isFocused && styles.focused]}>
             {before}
-            <Input aria-label={label} placeholderTextColor={palette.muted} keyboardAppearance={palette.isDark ? "dark" : "light"} {...props} onFocus={() => setFocused(true)} onBlur={() => setFocused(false)} style={[styles.input, { fontFamily: family }, style]} />
+            <Input
+                aria-label={label}
+                placeholderTextColor={palette.muted}
+                keyboardAppearance={palette.isDark ? "dark" : "light"}
+                {...props}
+                onFocus={() => setFocused(true)}
+                onBlur={() => setFocused(false)}
+                style={[styles.input, { fontFamily: family }, style]}
+            />
             {after}
         </View>
     );

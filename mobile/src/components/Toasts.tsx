@@ -8,7 +8,16 @@ import { Row } from "./Row";
 import { Type } from "./Type";
 
 const useStyles = themed(palette => ({
-    pill: { ...cardSurface(palette), backgroundColor: palette.raised, borderColor: palette.outline, borderRadius: 28, minHeight: TOUCH, maxWidth: "90%", paddingHorizontal: 16, paddingVertical: 6 },
+    pill: {
+        ...cardSurface(palette),
+        backgroundColor: palette.raised,
+        borderColor: palette.outline,
+        borderRadius: 28,
+        minHeight: TOUCH,
+        maxWidth: "90%",
+        paddingHorizontal: 16,
+        paddingVertical: 6,
+    },
 }));
 
 export function Toasts(): ReactNode {
@@ -17,7 +26,16 @@ export function Toasts(): ReactNode {
         isVisible && (
             <Row role="alert" style={styles.pill}>
                 <Type>{text1}</Type>
-                {action && <Button primary label={action.label} onPress={() => { hide(); action.run(); }} />}
+                {action && (
+                    <Button
+                        primary
+                        label={action.label}
+                        onPress={() => {
+                            hide();
+                            action.run();
+                        }}
+                    />
+                )}
             </Row>
         );
     return <Toast type="pill" config={{ pill }} topOffset={useSafeAreaInsets().top + 16} />;

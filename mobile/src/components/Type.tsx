@@ -13,7 +13,11 @@ const sizes = StyleSheet.create({
     caption: { fontSize: 13, lineHeight: 18 },
     tiny: { fontSize: 11, lineHeight: 15 },
 });
-const styles = StyleSheet.create({ base: { fontVariant: ["tabular-nums"], flexShrink: 1 }, centred: { textAlign: "center" }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+    base: { fontVariant: ["tabular-nums"], flexShrink: 1 },
+    centred: { textAlign: "center" },
+    fill: { flex: 1 },
+});
 
 interface Props extends TextProps {
     size?: keyof typeof sizes;
@@ -26,5 +30,17 @@ interface Props extends TextProps {
 export function Type({ size = "body", tone, centred, fill, style, ...props }: Props): ReactNode {
     const color = usePalette()[tone ?? (size === "caption" || size === "tiny" ? "muted" : "text")];
     const family = fontFamily(size === "title" || size === "figure" || size === "strong" ? "medium" : "regular", useLanguage());
-    return <Text {...props} style={[styles.base, sizes[size], centred && styles.centred, fill && styles.fill, { color, fontFamily: family }, style]} />;
+    return (
+        <Text
+            {...props}
+            style={[
+                styles.base,
+                sizes[size],
+                centred && styles.centred,
+                fill && styles.fill,
+                { color, fontFamily: family },
+                style,
+            ]}
+        />
+    );
 }

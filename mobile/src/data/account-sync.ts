@@ -1,8 +1,8 @@
 import { call } from "@/services/api";
+import { useConnection } from "@/services/connection";
 import { useLanguage } from "@/services/preferences";
 import { registerForPushes, type PushState } from "@/services/push";
 import { updateMe, useSession } from "@/services/session";
-import { useConnection } from "@/services/connection";
 import type { Language } from "@unlisted/common";
 import { useEffect } from "react";
 import { create } from "zustand";

@@ -25,11 +25,15 @@ function applyQuote({ companyId, ...quote }: ServerEvents["price.updated"]): voi
     const requote = (company: Company): Company => (company.id === companyId ? { ...company, ...quote } : company);
     cache.setQueryData<Company>(["GET /companies/:id", { id: companyId }], company => company && requote(company));
     cache.setQueryData<Home>(["GET /me/home", {}], home => home && { ...home, watches: home.watches.map(requote) });
-    cache.setQueriesData<InfiniteData<Page<Company>>>({ queryKey: ["GET /companies"] }, list => list && { ...list, pages: list.pages.map(page => ({ ...page, items: page.items.map(requote) })) });
+    cache.setQueriesData<InfiniteData<Page<Company>>>(
+        { queryKey: ["GET /companies"] },
+        list => list && { ...list, pages: list.pages.map(page => ({ ...page, items: page.items.map(requote) })) },
+    );
 }
 
 function followCompany({ companyId: id, profile }: ServerEvents["company.updated"]): void {
-    for (const name of ["GET /companies/:id/book", "GET /companies/:id/chart", "GET /admin/companies/:id/orders"] as const) refresh(name, { id });
+    for (const name of ["GET /companies/:id/book", "GET /companies/:id/chart", "GET /admin/companies/:id/orders"] as const)
+        refresh(name, { id });
     if (profile) refresh();
 }
 
@@ -45,5 +49,6 @@ export function applyEvents(): void {
     onEvent("user.updated", updateMe);
     onEvent("price.updated", applyQuote);
     onEvent("company.updated", followCompany);
-    for (const [type, names] of Object.entries(OUTDATES)) onEvent(type as keyof ServerEvents, () => names.forEach(name => refresh(name)));
+    for (const [type, names] of Object.entries(OUTDATES))
+        onEvent(type as keyof ServerEvents, () => names.forEach(name => refresh(name)));
 }

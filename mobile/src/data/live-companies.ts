@@ -7,7 +7,11 @@ const MOST_VIEWED = 300;
 
 /** Asks for live prices of the companies on the screen in front, and no others. */
 export function useLiveCompanies(companies: { id: string }[] | undefined): void {
-    const ids = companies?.slice(-MOST_VIEWED).map(company => company.id).join() ?? "";
+    const ids =
+        companies
+            ?.slice(-MOST_VIEWED)
+            .map(company => company.id)
+            .join() ?? "";
     const isReady = useConnection(connection => connection.status === "ready");
     const isFocused = useIsFocused();
     useEffect(() => {

@@ -12,7 +12,10 @@ const cached = (id: string): Message[] => cache.getQueryData<Message[]>(keyOf(id
 /** A message changes only by leaving `pending`, so copies can arrive in any order. */
 function merge(known: Message[], arrived: Message[]): Message[] {
     const bySeq = new Map(known.map(message => [message.seq, message]));
-    const news = arrived.filter(({ seq, proposalStatus }) => !bySeq.has(seq) || (bySeq.get(seq)!.proposalStatus === "pending" && proposalStatus !== "pending"));
+    const news = arrived.filter(
+        ({ seq, proposalStatus }) =>
+            !bySeq.has(seq) || (bySeq.get(seq)!.proposalStatus === "pending" && proposalStatus !== "pending"),
+    );
     for (const message of news) bySeq.set(message.seq, message);
     return news.length > 0 ? [...bySeq.values()].sort((a, b) => a.seq - b.seq) : known;
 }
@@ -28,16 +31,26 @@ async function catchUp(id: string): Promise<Message[]> {
     if (!missed || missed.next) {
         // Too far behind to walk forward: start again from the latest page.
         const { items } = await call(ROUTE, { id });
-        return merge(items, cached(id).filter(message => message.seq >= items[0]!.seq));
+        return merge(
+            items,
+            cached(id).filter(message => message.seq >= items[0]!.seq),
+        );
     }
     // `after` does not cover a proposal that closed meanwhile.
     const pending = known.filter(message => message.proposalStatus === "pending");
     const rechecked = await Promise.all(pending.map(({ seq }) => call(ROUTE, { id, after: seq - 1, limit: 1 })));
-    return merge(cached(id), [missed, ...rechecked].flatMap(page => page.items));
+    return merge(
+        cached(id),
+        [missed, ...rechecked].flatMap(page => page.items),
+    );
 }
 
 export function useMessages(id: string): Reading<Message[]> {
-    const { data, error, refetch } = useQuery({ ...fromSavedCopy<Message[]>(keyOf(id)), queryFn: () => catchUp(id), structuralSharing: false });
+    const { data, error, refetch } = useQuery({
+        ...fromSavedCopy<Message[]>(keyOf(id)),
+        queryFn: () => catchUp(id),
+        structuralSharing: false,
+    });
     return { data, error, refetch };
 }
 

@@ -22,7 +22,8 @@ function readUnsent(): Unsent[] {
 
 export const useOutbox = create<Unsent[]>(readUnsent);
 const reload = (): void => useOutbox.setState(readUnsent(), true);
-const find = (clientId?: string | null): Unsent | undefined => useOutbox.getState().find(unsent => unsent.clientId === clientId);
+const find = (clientId?: string | null): Unsent | undefined =>
+    useOutbox.getState().find(unsent => unsent.clientId === clientId);
 
 function store(unsent: Unsent): void {
     deviceShelf.set(keyOf("unsent", unsent.clientId), JSON.stringify(unsent));
@@ -57,7 +58,10 @@ export function forgetWritingOf(userId: string): void {
 export function runOutbox(): void {
     onEvent("ready", () => {
         reload();
-        useOutbox.getState().filter(unsent => !unsent.failure).forEach(sendText);
+        useOutbox
+            .getState()
+            .filter(unsent => !unsent.failure)
+            .forEach(sendText);
     });
     onEvent("message.new", ({ clientId }) => {
         const acknowledged = find(clientId);

@@ -13,7 +13,10 @@ export function useReadMark({ id, myReadSeq }: Negotiation, seenSeq: number): vo
     const isDue = useIsFocused() && isReady && seenSeq > myReadSeq;
     useEffect(() => {
         if (!isDue || AppState.currentState === "background") return;
-        const waiting = setTimeout(() => call("POST /negotiations/:id/read", { id, seq: seenSeq }).catch(() => undefined), LINGER_MS);
+        const waiting = setTimeout(
+            () => call("POST /negotiations/:id/read", { id, seq: seenSeq }).catch(() => undefined),
+            LINGER_MS,
+        );
         return () => clearTimeout(waiting);
     }, [id, isDue, seenSeq]);
 }

@@ -16,7 +16,15 @@ export interface Listing<Item> extends Reading<Item[]> {
     loadMore?: () => void;
 }
 
-type ItemOf<Name extends ReadRoute> = RouteAnswer<Name> extends Page<infer Item> ? Item : never;
+export type ItemOf<Name extends ReadRoute> = Name extends unknown
+    ? RouteAnswer<Name> extends Page<infer Item>
+        ? Item
+        : never
+    : never;
+
+export function listingOf<Item>(items: Item[]): Listing<Item> {
+    return { data: items, error: null, refetch: () => items };
+}
 
 export function revisionOf(entity: unknown): number {
     return (entity as { revision?: number } | undefined)?.revision ?? 0;
@@ -30,12 +38,13 @@ async function fetchNewest<Name extends ReadRoute>(name: Name, input: RouteInput
     return meanwhile !== before && revisionOf(meanwhile) > revisionOf(fetched) ? meanwhile! : fetched;
 }
 
-/** A screen that is covered stops listening, and fetches again when it returns. Without `input`, nothing is fetched. */
-export function useRead<Name extends ReadRoute>(name: Name, input: RouteInput<Name> | undefined): Reading<RouteAnswer<Name>> {
+/** A screen that is covered stops listening, and fetches again when it returns. */
+export function useRead<Name extends ReadRoute>(name: Name, input: RouteInput<Name>): Reading<RouteAnswer<Name>> {
     const { data, error, refetch } = useQuery<unknown>({
         ...fromSavedCopy([name, input]),
-        queryFn: () => fetchNewest(name, input!),
-        enabled: input !== undefined,
+        queryFn: () => fetchNewest(name, input),
+        // Operators act on what they read, so they never start from an old copy.
+        ...(name.includes("/admin/") && { gcTime: 0 }),
         subscribed: useIsFocused(),
     });
     return { data: data as RouteAnswer<Name> | undefined, error, refetch };

@@ -36,8 +36,16 @@ function save(): void {
 }
 
 /** Query options that show the saved copy at once, and still fetch. */
-export function fromSavedCopy<Data>(queryKey: QueryKey): { queryKey: QueryKey; initialData: () => Data | undefined; initialDataUpdatedAt: number } {
-    return { queryKey, initialData: () => (JSON.parse(cacheShelf.getString(hashKey(queryKey)) ?? "null") as Data | null) ?? undefined, initialDataUpdatedAt: 0 };
+export function fromSavedCopy<Data>(queryKey: QueryKey): {
+    queryKey: QueryKey;
+    initialData: () => Data | undefined;
+    initialDataUpdatedAt: number;
+} {
+    return {
+        queryKey,
+        initialData: () => (JSON.parse(cacheShelf.getString(hashKey(queryKey)) ?? "null") as Data | null) ?? undefined,
+        initialDataUpdatedAt: 0,
+    };
 }
 
 export function keepSavedCopies(): void {

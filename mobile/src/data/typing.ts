@@ -4,11 +4,15 @@ import { useEffect, useState } from "react";
 
 const ANNOUNCE_EVERY_MS = 2500;
 
-export const announceTyping = debounce((negotiationId: string) => sendFrame({ type: "typing", data: { negotiationId } }), ANNOUNCE_EVERY_MS, {
-    leading: true,
-    trailing: false,
-    maxWait: ANNOUNCE_EVERY_MS,
-});
+export const announceTyping = debounce(
+    (negotiationId: string) => sendFrame({ type: "typing", data: { negotiationId } }),
+    ANNOUNCE_EVERY_MS,
+    {
+        leading: true,
+        trailing: false,
+        maxWait: ANNOUNCE_EVERY_MS,
+    },
+);
 
 export function useIsTyping(id: string): boolean {
     const [isTyping, setTyping] = useState(false);

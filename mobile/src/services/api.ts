@@ -5,7 +5,10 @@ import { Platform } from "react-native";
 import { usePreferences, wordsOf } from "./preferences";
 import { useSession } from "./session";
 
-export const SERVER_URL = Platform.OS === "web" ? location.origin : (process.env.EXPO_PUBLIC_SERVER_URL ?? "http://localhost:4000").replace(/\/$/, "");
+export const SERVER_URL =
+    Platform.OS === "web"
+        ? location.origin
+        : (process.env.EXPO_PUBLIC_SERVER_URL ?? "http://localhost:4000").replace(/\/$/, "");
 
 /** A call that did not succeed. Its message is for the person. */
 export class CallFailed extends Error {
@@ -22,7 +25,11 @@ export class CallFailed extends Error {
 const http = axios.create({ baseURL: SERVER_URL, timeout: 30_000 });
 let refreshing: Promise<void> | undefined;
 
-export async function call<Name extends RouteName>(name: Name, input?: RouteInput<Name>, config?: AxiosRequestConfig): Promise<RouteAnswer<Name>> {
+export async function call<Name extends RouteName>(
+    name: Name,
+    input?: RouteInput<Name>,
+    config?: AxiosRequestConfig,
+): Promise<RouteAnswer<Name>> {
     return (await http.request<RouteAnswer<Name>>({ ...routeRequest(name, input), ...config })).data;
 }
 

@@ -4,5 +4,7 @@ import type { Language } from "@unlisted/common";
 type NativeSocket = new (url: string, protocols: null, options: { headers: Record<string, string> }) => WebSocket;
 
 export function openSocket(url: string, token: string, language: Language): WebSocket {
-    return new (WebSocket as unknown as NativeSocket)(url, null, { headers: { Authorization: `Bearer ${token}`, "Accept-Language": language } });
+    return new (WebSocket as unknown as NativeSocket)(url, null, {
+        headers: { Authorization: `Bearer ${token}`, "Accept-Language": language },
+    });
 }

@@ -19,13 +19,20 @@ export function listenForPushes(): void {
     Notifications.addNotificationResponseReceivedListener(follow);
     onSignOut(() => {
         // Stops pushes even if the server cannot be told of the sign-out yet.
-        void Promise.allSettled([Notifications.unregisterForNotificationsAsync(), Notifications.dismissAllNotificationsAsync()]);
+        void Promise.allSettled([
+            Notifications.unregisterForNotificationsAsync(),
+            Notifications.dismissAllNotificationsAsync(),
+        ]);
     });
 }
 
 export async function registerForPushes(): Promise<PushState> {
     // Android shows its permission prompt only once a channel exists.
-    if (Platform.OS === "android") await Notifications.setNotificationChannelAsync("default", { name: "Unlisted", importance: Notifications.AndroidImportance.HIGH });
+    if (Platform.OS === "android")
+        await Notifications.setNotificationChannelAsync("default", {
+            name: "Unlisted",
+            importance: Notifications.AndroidImportance.HIGH,
+        });
     const before = await Notifications.getPermissionsAsync();
     const { granted } = before.status === "undetermined" ? await Notifications.requestPermissionsAsync() : before;
     if (!granted) return "denied";

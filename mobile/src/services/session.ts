@@ -28,7 +28,9 @@ export function useMe(): User {
 }
 
 export function updateMe(user: User): void {
-    useSession.setState(session => (session.user?.id === user.id && user.revision >= session.user.revision ? { user } : session));
+    useSession.setState(session =>
+        session.user?.id === user.id && user.revision >= session.user.revision ? { user } : session,
+    );
 }
 
 export function onSignOut(forget: (userId: string) => void): void {

@@ -13,7 +13,13 @@ export async function beginSession(tokens: Tokens): Promise<void> {
 /** Tells the server of sign-outs, including those made offline, which stops their pushes. */
 export async function revokeOldSessions(): Promise<void> {
     for (const refreshToken of unrevoked()) {
-        const forget = (): void => vault.set("unrevoked", unrevoked().filter(other => other !== refreshToken).join(" "));
+        const forget = (): void =>
+            vault.set(
+                "unrevoked",
+                unrevoked()
+                    .filter(other => other !== refreshToken)
+                    .join(" "),
+            );
         await call("POST /auth/sign-out", { refreshToken }).then(forget, () => undefined);
     }
 }

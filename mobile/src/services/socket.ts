@@ -52,7 +52,10 @@ function receive(frame: ServerFrame): void {
     schedule(ping, QUIET_MS);
     if (frame.type === "ready" || frame.type === "pong") {
         failures = 0;
-        useConnection.setState({ status: "ready", clockOffset: Math.round((Date.parse(frame.data.now) - Date.now()) / 1000) * 1000 });
+        useConnection.setState({
+            status: "ready",
+            clockOffset: Math.round((Date.parse(frame.data.now) - Date.now()) / 1000) * 1000,
+        });
     }
     for (const listener of listeners) listener(frame);
 }

@@ -23,7 +23,8 @@ export function stayConnected(): void {
     resume();
     NetInfo.addEventListener(({ isConnected }) => followNetwork(isConnected));
     // Where navigator.connection exists NetInfo listens only to that, which misses these.
-    if (Platform.OS === "web") for (const event of ["online", "offline"]) addEventListener(event, () => followNetwork(navigator.onLine));
+    if (Platform.OS === "web")
+        for (const event of ["online", "offline"]) addEventListener(event, () => followNetwork(navigator.onLine));
     AppState.addEventListener("change", state => state === "active" && resume());
     useSession.subscribe((session, before) => !session.tokens !== !before.tokens && connect());
 }

@@ -16,11 +16,13 @@ export const vault: Shelf = {
 
 function openEncrypted(id: string): MMKV {
     // 24 bytes make the 32 characters that MMKV takes for AES-256.
-    if (!vault.getString("storage-key")) vault.set("storage-key", btoa(String.fromCharCode(...crypto.getRandomValues(new Uint8Array(24)))));
+    if (!vault.getString("storage-key"))
+        vault.set("storage-key", btoa(String.fromCharCode(...crypto.getRandomValues(new Uint8Array(24)))));
     return createMMKV({ id, encryptionKey: vault.getString("storage-key"), encryptionType: "AES-256" });
 }
 
 /** Copies of server data. */
-export const cacheShelf: Shelf & Pick<MMKV, "getAllKeys" | "clearAll"> & { remove: (key: string) => void } = openEncrypted("cache");
+export const cacheShelf: Shelf & Pick<MMKV, "getAllKeys" | "clearAll"> & { remove: (key: string) => void } =
+    openEncrypted("cache");
 /** What exists nowhere else: preferences, drafts and unsent messages. */
 export const deviceShelf = openEncrypted("device");

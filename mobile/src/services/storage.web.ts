@@ -12,7 +12,8 @@ export const cacheShelf = {
     getString: (key: string): string | undefined => vault.getString(PREFIX + key),
     set: (key: string, value: string): void => vault.set(PREFIX + key, value),
     remove: (key: string): void => sessionStorage.removeItem(PREFIX + key),
-    getAllKeys: (): string[] => Object.keys(sessionStorage).flatMap(key => (key.startsWith(PREFIX) ? key.slice(PREFIX.length) : [])),
+    getAllKeys: (): string[] =>
+        Object.keys(sessionStorage).flatMap(key => (key.startsWith(PREFIX) ? key.slice(PREFIX.length) : [])),
     clearAll: (): void => cacheShelf.getAllKeys().forEach(cacheShelf.remove),
 };
 

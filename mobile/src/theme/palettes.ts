@@ -43,4 +43,8 @@ const light: Palette = {
     danger: "#ad1a28",
 };
 
-export const PALETTES = { dark, light, black: { ...dark, ground: "#000000", panel: "#010101", card: "#16151a", raised: "#2a292e" } };
+export const PALETTES = {
+    dark,
+    light,
+    black: { ...dark, ground: "#000000", panel: "#010101", card: "#16151a", raised: "#2a292e" },
+};

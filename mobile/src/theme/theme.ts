@@ -16,7 +16,8 @@ export function usePalette(): Palette {
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(write: (palette: Palette) => Styles): () => Styles {
     "use no memo";
     const sheets = new Map<Palette, Styles>();
-    const sheetFor = (palette: Palette): Styles => sheets.get(palette) ?? sheets.set(palette, StyleSheet.create(write(palette))).get(palette)!;
+    const sheetFor = (palette: Palette): Styles =>
+        sheets.get(palette) ?? sheets.set(palette, StyleSheet.create(write(palette))).get(palette)!;
     return function useStyles() {
         "use no memo";
         return sheetFor(usePalette());
@@ -24,5 +25,11 @@ export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(write: (pa
 }
 
 export function cardSurface(palette: Palette): ViewStyle {
-    return { backgroundColor: palette.card, borderColor: palette.border, borderWidth: 2, borderRadius: 16, boxShadow: palette.shadow };
+    return {
+        backgroundColor: palette.card,
+        borderColor: palette.border,
+        borderWidth: 2,
+        borderRadius: 16,
+        boxShadow: palette.shadow,
+    };
 }

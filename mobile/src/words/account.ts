@@ -8,7 +8,8 @@ export const accountWords = bilingual(
         password: "Password",
         passwordHint: `${MIN_PASSWORD_LENGTH} characters or more`,
         verify: "Verify your identity",
-        verifyExplanation: "An operator checks these before you can trade. Payouts and refunds go to this account, so it must be in your own name.",
+        verifyExplanation:
+            "An operator checks these before you can trade. Payouts and refunds go to this account, so it must be in your own name.",
         legalName: "Legal name",
         birthDate: "Date of birth",
         bankName: "Bank",
@@ -30,7 +31,8 @@ export const accountWords = bilingual(
         sold: "Sold",
         holdings: "Holdings",
         noHoldings: "No shares are recorded. An operator records the shares that you already own.",
-        holding: (available: number, reserved: number) => `${formatCount(available)} available · ${formatCount(reserved)} reserved`,
+        holding: (available: number, reserved: number) =>
+            `${formatCount(available)} available · ${formatCount(reserved)} reserved`,
         settings: "Settings",
         settingsDetail: "Notifications, language, theme, password",
         notifications: "Notifications",

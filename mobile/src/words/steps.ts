@@ -1,5 +1,16 @@
-import { bilingual, formatShares, formatTerms, formatWon, type ContractEvent, type Language, type StepDetails } from "@unlisted/common";
+import {
+    bilingual,
+    formatShares,
+    formatTerms,
+    formatWon,
+    termsOf,
+    type ContractEvent,
+    type Language,
+    type Message,
+    type StepDetails,
+} from "@unlisted/common";
 import { generalWords } from "./general";
+import { talkWords } from "./talk";
 import { timeWords } from "./time";
 
 const FAIL_REASONS = bilingual(
@@ -92,4 +103,10 @@ const STEPS = bilingual<Record<ContractEvent["code"], (details: Required<StepDet
 /** A system message or a trail entry, in the reader's language. A newer server may know steps that this app does not. */
 export function wordStep(code: ContractEvent["code"], details: StepDetails | null, language: Language): string {
     return code in STEPS[language] ? STEPS[language][code](details as Required<StepDetails>) : code;
+}
+
+/** Any message as one line. */
+export function wordMessage(message: Message, language: Language): string {
+    if (message.code) return wordStep(message.code, message.params, language);
+    return message.text ?? `${talkWords[language].proposal} ${formatTerms(termsOf(message))}`;
 }

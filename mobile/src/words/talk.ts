@@ -9,7 +9,8 @@ export const talkWords = bilingual(
         yourTurn: "Your turn",
         proposal: "Proposal",
         record: (settled: number, defaulted: number) => `${formatCount(settled)} settled, ${formatCount(defaulted)} defaulted`,
-        order: (order: Pick<BookRow, "price" | "remaining" | "minLot">) => `Order ${formatWon(order.price)} · ${formatCount(order.remaining)} left · min ${formatCount(order.minLot)}`,
+        order: (order: Pick<BookRow, "price" | "remaining" | "minLot">) =>
+            `Order ${formatWon(order.price)} · ${formatCount(order.remaining)} left · min ${formatCount(order.minLot)}`,
         last: (price: number) => `Last ${formatWon(price)}`,
         typing: "typing…",
         newMessages: "New messages",
@@ -70,7 +71,8 @@ export const talkWords = bilingual(
         yourTurn: "내 차례",
         proposal: "제안",
         record: (settled, defaulted) => `결제 ${formatCount(settled)}건, 불이행 ${formatCount(defaulted)}건`,
-        order: order => `주문 ${formatWon(order.price)} · 잔량 ${formatCount(order.remaining)} · 최소 ${formatCount(order.minLot)}`,
+        order: order =>
+            `주문 ${formatWon(order.price)} · 잔량 ${formatCount(order.remaining)} · 최소 ${formatCount(order.minLot)}`,
         last: price => `최근 ${formatWon(price)}`,
         typing: "입력 중…",
         newMessages: "새 메시지",

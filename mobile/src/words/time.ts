@@ -37,6 +37,24 @@ function wordTimes(locale: typeof ko, patterns: Patterns): TimeWords {
 }
 
 export const timeWords = bilingual(
-    wordTimes(enUS, { today: "Today", date: "d MMM yyyy", shortDate: "d MMM", weekday: "EEE d MMM,", month: "MMMM yyyy", zone: " KST", days: " d", overdue: "Overdue" }),
-    wordTimes(ko, { today: "오늘", date: "yyyy년 M월 d일", shortDate: "M월 d일", weekday: "M월 d일(EEE)", month: "yyyy년 M월", zone: "(한국 시간)", days: "일", overdue: "기한 지남" }),
+    wordTimes(enUS, {
+        today: "Today",
+        date: "d MMM yyyy",
+        shortDate: "d MMM",
+        weekday: "EEE d MMM,",
+        month: "MMMM yyyy",
+        zone: " KST",
+        days: " d",
+        overdue: "Overdue",
+    }),
+    wordTimes(ko, {
+        today: "오늘",
+        date: "yyyy년 M월 d일",
+        shortDate: "M월 d일",
+        weekday: "M월 d일(EEE)",
+        month: "yyyy년 M월",
+        zone: "(한국 시간)",
+        days: "일",
+        overdue: "기한 지남",
+    }),
 );

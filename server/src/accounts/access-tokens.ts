@@ -12,12 +12,21 @@ export interface Pass {
     expiresAt: number;
 }
 
-export function signAccessToken({ secrets, now }: Pick<Services, "secrets" | "now">, userId: string, sessionId: string): Promise<string> {
+export function signAccessToken(
+    { secrets, now }: Pick<Services, "secrets" | "now">,
+    userId: string,
+    sessionId: string,
+): Promise<string> {
     const exp = Math.floor((Date.parse(now()) + LIFETIME_MS) / 1000);
-    return new SignJWT({ sub: userId, sid: sessionId, jti: randomUUID(), exp }).setProtectedHeader({ alg: "HS256" }).sign(secrets.signingKey);
+    return new SignJWT({ sub: userId, sid: sessionId, jti: randomUUID(), exp })
+        .setProtectedHeader({ alg: "HS256" })
+        .sign(secrets.signingKey);
 }
 
 export async function readAccessToken({ secrets, now }: Services, token: string): Promise<Pass> {
-    const { payload } = await jwtVerify<{ sid: string }>(token, secrets.signingKey, { algorithms: ["HS256"], currentDate: new Date(now()) });
+    const { payload } = await jwtVerify<{ sid: string }>(token, secrets.signingKey, {
+        algorithms: ["HS256"],
+        currentDate: new Date(now()),
+    });
     return { userId: payload.sub!, sessionId: payload.sid, expiresAt: payload.exp! * 1000 };
 }

@@ -9,10 +9,20 @@ const details = { legalName: "박지원", birthDate: "1990-03-01", bankName: "Te
 
 test("sign-up makes a pending investor whatever it asks for, and email ignores case", async () => {
     const person = new Person(market, "mixed@example.com");
-    await person.send("POST /auth/sign-up", { email: " Mixed@Example.COM", password: PASSWORD, role: "operator", verification: "verified" });
+    await person.send("POST /auth/sign-up", {
+        email: " Mixed@Example.COM",
+        password: PASSWORD,
+        role: "operator",
+        verification: "verified",
+    });
     expect(await (await person.signIn()).call("GET /me")).toMatchObject({ role: "investor", verification: "pending" });
-    expect(await person.attempt("POST /auth/sign-up", { email: "MIXED@example.com", password: PASSWORD })).toMatchObject({ status: 409 });
-    expect(await person.attempt("POST /orders", market.terms(await market.company()))).toMatchObject({ status: 403, detail: "Verification pending" });
+    expect(await person.attempt("POST /auth/sign-up", { email: "MIXED@example.com", password: PASSWORD })).toMatchObject({
+        status: 409,
+    });
+    expect(await person.attempt("POST /orders", market.terms(await market.company()))).toMatchObject({
+        status: 403,
+        detail: "Verification pending",
+    });
 });
 
 test("a wrong email and a wrong password get one answer, and ten failures are throttled for five minutes", async () => {
@@ -31,24 +41,35 @@ test("verification needs an adult's details, can be resubmitted after rejection,
     const submit = changes => person.attempt("POST /me/verification", { ...details, ...changes });
     expect(await operator.attempt("POST /admin/investors/:id/verify", { id: person.id })).toMatchObject({ status: 409 });
     expect(await submit({ birthDate: "2008-01-05" })).toMatchObject({ code: "underage" });
-    expect((await submit({ birthDate: "2008.1.4" })).answer).toMatchObject({ birthDate: "2008-01-04", bankAccountMasked: "********7890" });
+    expect((await submit({ birthDate: "2008.1.4" })).answer).toMatchObject({
+        birthDate: "2008-01-04",
+        bankAccountMasked: "********7890",
+    });
     await operator.call("POST /admin/investors/:id/reject", { id: person.id, reason: "The name differs" });
     const seen = await person.call("GET /me");
     expect(seen).toMatchObject({ verification: "rejected", rejectionReason: "The name differs" });
     expect((await submit()).answer).toMatchObject({ verification: "pending", rejectionReason: null });
-    expect(await operator.attempt("POST /admin/investors/:id/verify", { id: person.id, expectedRevision: seen.revision })).toMatchObject({ status: 409 });
+    expect(
+        await operator.attempt("POST /admin/investors/:id/verify", { id: person.id, expectedRevision: seen.revision }),
+    ).toMatchObject({ status: 409 });
     await operator.call("POST /admin/investors/:id/verify", { id: person.id });
     expect(await submit()).toMatchObject({ code: "details_frozen" });
 });
 
 test("an account number is revealed only to an operator, is logged as revealed, and is never stored or logged plainly", async () => {
     const [{ operator }, person] = [market, await market.investor()];
-    expect(await operator.call("POST /admin/investors/:id/reveal-account", { id: person.id }, { "idempotency-key": "reveal" })).toMatchObject({ bankAccount: "110234567890" });
-    expect((await operator.call("GET /admin/audit-log")).items[0]).toMatchObject({ action: "POST /admin/investors/:id/reveal-account", input: { id: person.id } });
+    expect(
+        await operator.call("POST /admin/investors/:id/reveal-account", { id: person.id }, { "idempotency-key": "reveal" }),
+    ).toMatchObject({ bankAccount: "110234567890" });
+    expect((await operator.call("GET /admin/audit-log")).items[0]).toMatchObject({
+        action: "POST /admin/investors/:id/reveal-account",
+        input: { id: person.id },
+    });
     expect(await market.sql("SELECT FROM idempotency_keys")).toEqual([]);
     expect(JSON.stringify(await market.sql("SELECT * FROM users"))).not.toContain("234567890");
     expect(market.logLines.length).toBeGreaterThan(5);
-    for (const secret of ["110234567890", "234-567890", "1990-03-01", PASSWORD, ...Object.values(person.tokens)]) expect(market.logLines.join()).not.toContain(secret);
+    for (const secret of ["110234567890", "234-567890", "1990-03-01", PASSWORD, ...Object.values(person.tokens)])
+        expect(market.logLines.join()).not.toContain(secret);
 });
 
 test("a refresh token can be repeated for a minute; a later reuse ends that sign-in", async () => {
@@ -74,7 +95,9 @@ test("sign-out ends that sign-in's tokens and sockets, and no other's", async ()
 test("changing the password ends every other sign-in", async () => {
     const phone = await market.newcomer();
     const tablet = await new Person(market, phone.email).signIn();
-    expect(await phone.attempt("POST /me/password", { currentPassword: "wrong", newPassword: "a new password" })).toMatchObject({ field: "currentPassword" });
+    expect(await phone.attempt("POST /me/password", { currentPassword: "wrong", newPassword: "a new password" })).toMatchObject(
+        { field: "currentPassword" },
+    );
     await phone.send("POST /me/password", { currentPassword: PASSWORD, newPassword: "a new password" });
     await phone.send("GET /me");
     await expect(tablet.send("GET /me")).rejects.toThrow("401");

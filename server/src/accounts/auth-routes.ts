@@ -10,7 +10,10 @@ export const authRoutes = {
     async "POST /auth/sign-up"({ services, address }, { email, password }) {
         await new Throttle(services, ["sign-up", address], 20, HOUR_MS).spend();
         const passwordHash = await hashPassword(password);
-        return startSession(services, await createUser(services.database, { email, passwordHash, role: "investor" }, services.now()));
+        return startSession(
+            services,
+            await createUser(services.database, { email, passwordHash, role: "investor" }, services.now()),
+        );
     },
 
     async "POST /auth/sign-in"({ services, address }, { email, password }) {
@@ -27,13 +30,20 @@ export const authRoutes = {
     },
 
     "POST /auth/refresh": ({ services }, { refreshToken }) => refreshSession(services, refreshToken),
-    "POST /auth/sign-out": ({ services }, { refreshToken }) => runCommand(services, command => endSession(command, refreshToken)),
+    "POST /auth/sign-out": ({ services }, { refreshToken }) =>
+        runCommand(services, command => endSession(command, refreshToken)),
 
     async "POST /me/password"(command, { currentPassword, newPassword }) {
         const { caller } = command;
         command.services.limits.passwordChanges.spend(caller.id);
         if (!(await isPassword(currentPassword, caller.passwordHash))) {
-            throw refuse(422, "wrong_password", "This is not your current password", "현재 비밀번호가 맞지 않습니다", "currentPassword");
+            throw refuse(
+                422,
+                "wrong_password",
+                "This is not your current password",
+                "현재 비밀번호가 맞지 않습니다",
+                "currentPassword",
+            );
         }
         changeUser(command, caller, { passwordHash: await hashPassword(newPassword) });
         const ended = await endSessionsOf(command.sql, caller.id, command.sessionId);

@@ -5,7 +5,8 @@ import { queuePush } from "../notifications/outbox";
 import { listOperatorActions } from "./operator-log";
 import { changeUser, findInvestor, userView, type UserRow } from "./users";
 
-const noDetails = (): Refusal => refuse(409, "no_details", "This investor has not submitted their details", "투자자가 아직 정보를 제출하지 않았습니다");
+const noDetails = (): Refusal =>
+    refuse(409, "no_details", "This investor has not submitted their details", "투자자가 아직 정보를 제출하지 않았습니다");
 
 export const profileRoutes = {
     "GET /me": async ({ sql, caller }) => userView(await sql.one<UserRow>("SELECT * FROM users WHERE id = $1", [caller.id])),
@@ -41,7 +42,12 @@ export const profileRoutes = {
         if (investor.verification === "verified") return userView(investor);
         if (!investor.bankAccountSealed) throw noDetails();
         if ((expectedRevision ?? investor.revision) !== investor.revision) {
-            throw refuse(409, "details_changed", "The details have changed. Check them again", "정보가 바뀌었습니다. 다시 확인해 주세요");
+            throw refuse(
+                409,
+                "details_changed",
+                "The details have changed. Check them again",
+                "정보가 바뀌었습니다. 다시 확인해 주세요",
+            );
         }
         const verified = changeUser(command, investor, { verification: "verified", rejectionReason: null });
         queuePush(command, id, "verified", id);

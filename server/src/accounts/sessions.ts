@@ -39,7 +39,10 @@ export function startSession(services: Services, user: UserRow): Promise<Tokens>
 }
 
 export async function endSessionsOf(sql: Sql, userId: string, keptSessionId?: string): Promise<Notice[]> {
-    const ended = await sql.rows<Session>("DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2 RETURNING id", [userId, keptSessionId]);
+    const ended = await sql.rows<Session>("DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2 RETURNING id", [
+        userId,
+        keptSessionId,
+    ]);
     return ended.map(({ id }) => ({ kind: "signed-out", sessionId: id }));
 }
 

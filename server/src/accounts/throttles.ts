@@ -25,7 +25,10 @@ export class Throttle {
     }
 
     async refuseIfSpent(): Promise<void> {
-        const count = await this.services.database.row<Count>("SELECT * FROM throttles WHERE key = $1 AND expires_at > $2", [this.key, this.services.now()]);
+        const count = await this.services.database.row<Count>("SELECT * FROM throttles WHERE key = $1 AND expires_at > $2", [
+            this.key,
+            this.services.now(),
+        ]);
         if (count && count.attempts >= this.most) this.refuseUntil(count);
     }
 

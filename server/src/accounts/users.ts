@@ -14,8 +14,19 @@ export interface UserRow extends Omit<User, "authSubject"> {
 }
 
 const users = changeable<UserRow>("users", [
-    "passwordHash", "legalName", "birthDate", "bankName", "bankAccountMasked", "bankAccountSealed", "securitiesAccountSealed",
-    "verification", "rejectionReason", "language", "mutedTopics", "searchText", "revision",
+    "passwordHash",
+    "legalName",
+    "birthDate",
+    "bankName",
+    "bankAccountMasked",
+    "bankAccountSealed",
+    "securitiesAccountSealed",
+    "verification",
+    "rejectionReason",
+    "language",
+    "mutedTopics",
+    "searchText",
+    "revision",
 ]);
 
 export function userView(row: UserRow): User {
@@ -30,18 +41,26 @@ export function initialsOf({ legalName }: Pick<UserRow, "legalName">): string {
     return `${first}**`;
 }
 
-export async function createUser(sql: Sql, user: Pick<UserRow, "email" | "passwordHash" | "role">, now: Instant): Promise<UserRow> {
+export async function createUser(
+    sql: Sql,
+    user: Pick<UserRow, "email" | "passwordHash" | "role">,
+    now: Instant,
+): Promise<UserRow> {
     const created = await sql.row<UserRow>(
         `INSERT INTO users (id, email, password_hash, role, search_text, created_at) VALUES ($1, $2, $3, $4, $5, $6)
          ON CONFLICT (email) DO NOTHING RETURNING *`,
         [newId(), user.email, user.passwordHash, user.role, foldText(user.email), now],
     );
-    if (!created) throw refuse(409, "email_taken", "An account with this email already exists", "이미 가입된 이메일입니다", "email");
+    if (!created)
+        throw refuse(409, "email_taken", "An account with this email already exists", "이미 가입된 이메일입니다", "email");
     return created;
 }
 
 export function changeUser(command: Command, user: UserRow, changes: Partial<UserRow>): User {
-    command.update(users, user, { ...changes, searchText: foldText(`${user.email}|${changes.legalName ?? user.legalName ?? ""}`) });
+    command.update(users, user, {
+        ...changes,
+        searchText: foldText(`${user.email}|${changes.legalName ?? user.legalName ?? ""}`),
+    });
     command.announce(user, () => [tell([user.id], "user.updated", userView(user)), { kind: "queue" }]);
     return userView(user);
 }

@@ -11,7 +11,17 @@ beforeAll(async () => {
     const { seller, buyer, company, order, thread, id } = await market.trade("settled", { quantity: 30, lot: 10 });
     const open = await buyer.propose(order, 5);
     const { clientId } = await (await buyer.connect()).say(open.id, "hello");
-    ids = { holding: `${seller.id}/${company.id}`, company: company.id, order: order.id, agreed: thread.id, contract: id, clientId, open: open.id, pending: open.lastProposalId, tally: `${seller.id} settled` };
+    ids = {
+        holding: `${seller.id}/${company.id}`,
+        company: company.id,
+        order: order.id,
+        agreed: thread.id,
+        contract: id,
+        clientId,
+        open: open.id,
+        pending: open.lastProposalId,
+        tally: `${seller.id} settled`,
+    };
 });
 
 const BREAKAGES = [
@@ -24,12 +34,20 @@ const BREAKAGES = [
     ["A pending proposal", "pending", "UPDATE orders SET min_lot = 6"],
     ["An agreed thread", "agreed", "UPDATE messages SET proposal_price = 1 WHERE proposal_status = 'accepted'"],
     ["Nobody accepts", "contract", "UPDATE contract_events SET actor_id = (SELECT buyer_id FROM contracts)"],
-    ["A contract's amount", "contract", "ALTER TABLE contracts DROP CONSTRAINT failed_has_reason; UPDATE contracts SET fail_reason = 'x'"],
+    [
+        "A contract's amount",
+        "contract",
+        "ALTER TABLE contracts DROP CONSTRAINT failed_has_reason; UPDATE contracts SET fail_reason = 'x'",
+    ],
     ["A contract keeps the text", "contract", "UPDATE agreements SET wording = wording || ' '"],
     ["Only a settled contract", "contract", "DELETE FROM price_points"],
     ["A contract's deposits", "contract", "UPDATE deposits SET amount = amount + 1"],
     ["A thread's messages", "agreed", "DELETE FROM messages WHERE seq = 3"],
-    ["A sender's client id", "clientId", "DROP INDEX one_message_per_client_id; UPDATE messages SET client_id = (SELECT client_id FROM messages WHERE kind = 'text')"],
+    [
+        "A sender's client id",
+        "clientId",
+        "DROP INDEX one_message_per_client_id; UPDATE messages SET client_id = (SELECT client_id FROM messages WHERE kind = 'text')",
+    ],
     ["The running totals", "tally", "UPDATE tallies SET value = 9 WHERE name = 'settled'"],
 ];
 

@@ -14,7 +14,9 @@ export interface Breach {
 export async function audit(sql: Sql): Promise<Breach[]> {
     const breaches: Breach[] = [];
     for (const [invariant, query] of Object.entries(INVARIANTS)) {
-        const rows = await sql.rows<{ id: string; count: number }>(`SELECT id::text, count(*) OVER () FROM (${query}) broken LIMIT ${MOST_NAMED}`);
+        const rows = await sql.rows<{ id: string; count: number }>(
+            `SELECT id::text, count(*) OVER () FROM (${query}) broken LIMIT ${MOST_NAMED}`,
+        );
         if (rows[0]) breaches.push({ invariant, count: rows[0].count, ids: rows.map(row => row.id) });
     }
     return breaches;

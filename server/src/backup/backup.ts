@@ -18,7 +18,7 @@ async function* linesOf({ client }: Connection, header: Header, progress: Progre
         yield `"${table}"\n`;
         await client.query(`DECLARE dump NO SCROLL CURSOR FOR SELECT to_json(t)::text AS json FROM ${table} t`);
         let count = 0;
-        for (let isFull = true; isFull; ) {
+        for (let isFull = true; isFull;) {
             const { rows } = await client.query<{ json: string }>(`FETCH ${BATCH_SIZE} FROM dump`);
             yield `[${rows.map(row => row.json).join()}]\n`;
             count += rows.length;
@@ -30,7 +30,12 @@ async function* linesOf({ client }: Connection, header: Header, progress: Progre
     yield `${END_MARK}\n`;
 }
 
-export async function backUp({ database, secrets }: Store, settings: Settings, file: string, progress: Progress): Promise<void> {
+export async function backUp(
+    { database, secrets }: Store,
+    settings: Settings,
+    file: string,
+    progress: Progress,
+): Promise<void> {
     if (existsSync(file)) throw new SetupError(`${file} already exists. Name a new file`);
     const unfinished = `${file}.unfinished`;
     try {
@@ -41,7 +46,11 @@ export async function backUp({ database, secrets }: Store, settings: Settings, f
                 keyCheck: secrets.keyCheck,
                 generatedKey: settings.SECRET_KEY ? undefined : generatedKey(settings.DATA_DIR),
             };
-            await pipeline(linesOf(sql, header, progress), createGzip({ level: 3 }), createWriteStream(unfinished, { mode: 0o600 }));
+            await pipeline(
+                linesOf(sql, header, progress),
+                createGzip({ level: 3 }),
+                createWriteStream(unfinished, { mode: 0o600 }),
+            );
         });
         renameDurably(unfinished, file);
     } finally {

@@ -30,14 +30,16 @@ function readHeader(line = ""): Header {
 }
 
 async function enforceEmpty(sql: Sql): Promise<void> {
-    if (await sql.row("SELECT FROM users LIMIT 1")) throw new SetupError("This database already has data. Restore into an empty one");
+    if (await sql.row("SELECT FROM users LIMIT 1"))
+        throw new SetupError("This database already has data. Restore into an empty one");
 }
 
 /** An older backup loads into the schema that it was made with, and is migrated from there. */
 async function layOutSchema(database: Database, { migrations }: Header): Promise<void> {
     const applied = await appliedMigrations(database);
     if (applied.length > 0) await enforceEmpty(database);
-    if (applied.length > migrations.length) throw new SetupError("This backup is from an earlier release. Restore it into a newly created database");
+    if (applied.length > migrations.length)
+        throw new SetupError("This backup is from an earlier release. Restore it into a newly created database");
     await migrate(database, migrations.length);
 }
 
@@ -46,7 +48,11 @@ async function load(sql: Sql, lines: AsyncIterable<string>, progress: Progress):
     for await (const line of lines) {
         if (line.startsWith("[")) {
             if (!TABLES.includes(table)) throw damaged();
-            count += (await sql.rows(`INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1) RETURNING 1`, [line])).length;
+            count += (
+                await sql.rows(`INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1) RETURNING 1`, [
+                    line,
+                ])
+            ).length;
             continue;
         }
         if (table) progress(table, count);
@@ -62,13 +68,20 @@ export async function restore(database: Database, settings: Settings, file: stri
     refuseNewer(header.migrations, "backup");
     const key = settings.SECRET_KEY ?? header.generatedKey;
     const isSameKey = key !== undefined && new Secrets(key).keyCheck === header.keyCheck;
-    if (!key || (!isSameKey && !header.generatedKey)) throw new SetupError("Set SECRET_KEY to the key that this backup was made with");
+    if (!key || (!isSameKey && !header.generatedKey))
+        throw new SetupError("Set SECRET_KEY to the key that this backup was made with");
 
     await layOutSchema(database, header);
     await database.transaction(async sql => {
         await sql.rows("LOCK users");
         await enforceEmpty(sql);
-        for (const step of ["SET CONSTRAINTS ALL DEFERRED", "DELETE FROM platform", "DELETE FROM holidays", "DELETE FROM throttles"]) await sql.rows(step);
+        for (const step of [
+            "SET CONSTRAINTS ALL DEFERRED",
+            "DELETE FROM platform",
+            "DELETE FROM holidays",
+            "DELETE FROM throttles",
+        ])
+            await sql.rows(step);
         await load(sql, lines, progress);
         if (!isSameKey) await changeKey(sql, new Secrets(header.generatedKey!), new Secrets(key));
         if (!settings.SECRET_KEY) saveKey(settings.DATA_DIR, key);

@@ -45,7 +45,10 @@ function setPasswordHash(email: string, passwordHash: string | null, roles: stri
 export async function addOperator(typedEmail: string): Promise<void> {
     const [email, passwordHash] = [read(fields.email, typedEmail, "Email"), await askForPasswordHash()];
     await withStore(async ({ database }) => {
-        const reinstated = await database.row("UPDATE users SET password_hash = $2 WHERE email = $1 AND password_hash IS NULL RETURNING id", [email, passwordHash]);
+        const reinstated = await database.row(
+            "UPDATE users SET password_hash = $2 WHERE email = $1 AND password_hash IS NULL RETURNING id",
+            [email, passwordHash],
+        );
         if (!reinstated) await createUser(database, { email, passwordHash, role: "operator" }, toInstant(Date.now()));
     });
     console.log(`${email} is now an operator`);

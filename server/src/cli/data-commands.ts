@@ -14,7 +14,13 @@ const showProgress: Progress = (table, rows) => console.error(`${formatCount(row
 export async function runAudit(): Promise<void> {
     const breaches = await withStore(({ database }) => database.snapshot(audit));
     for (const { invariant, count, ids } of breaches) {
-        console.log([`BROKEN: ${invariant}`, ...ids, ...(count > ids.length ? [`and ${formatCount(count - ids.length)} more`] : [])].join("\n  "));
+        console.log(
+            [
+                `BROKEN: ${invariant}`,
+                ...ids,
+                ...(count > ids.length ? [`and ${formatCount(count - ids.length)} more`] : []),
+            ].join("\n  "),
+        );
     }
     if (breaches.length > 0) process.exitCode = 1;
     else console.log(`All ${Object.keys(INVARIANTS).length} invariants hold`);

@@ -22,7 +22,11 @@ test.each([
 });
 
 test("watching is repeatable, and disclosures come newest first", async () => {
-    const { operator, buyer, company: { id } } = await market.trade("company");
+    const {
+        operator,
+        buyer,
+        company: { id },
+    } = await market.trade("company");
     for (const title of ["First", "Second"]) {
         await buyer.call("PUT /me/watches/:companyId", { companyId: id });
         await operator.call("POST /admin/companies/:id/disclosures", { id, title, body: "News" });

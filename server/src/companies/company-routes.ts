@@ -14,17 +14,27 @@ export const companyRoutes = {
         readPage<Company>(reading.sql, request, {
             select: `SELECT ${COMPANY} FROM companies c WHERE true`,
             values: companyValues(reading),
-            filters: { "strpos(folded_name, ?) + strpos(name_initials, ?) > 0": foldText(q), "folded_sector = ?": foldText(sector) },
-            order: { keys: { folded_name: "text", "c.id": "uuid" }, direction: "ASC", of: company => [foldText(company.name), company.id] },
+            filters: {
+                "strpos(folded_name, ?) + strpos(name_initials, ?) > 0": foldText(q),
+                "folded_sector = ?": foldText(sector),
+            },
+            order: {
+                keys: { folded_name: "text", "c.id": "uuid" },
+                direction: "ASC",
+                of: company => [foldText(company.name), company.id],
+            },
         }),
 
     async "GET /sectors"({ sql }) {
-        const rows = await sql.rows<{ sector: string }>("SELECT min(sector) AS sector FROM companies GROUP BY folded_sector ORDER BY 1");
+        const rows = await sql.rows<{ sector: string }>(
+            "SELECT min(sector) AS sector FROM companies GROUP BY folded_sector ORDER BY 1",
+        );
         return { items: rows.map(row => row.sector), next: null };
     },
 
     "GET /companies/:id": (reading, { id }) => readCompany(reading, id),
-    "GET /companies/:id/chart": async ({ sql }, { id }) => ofKnownCompany(sql, id, { items: await readChart(sql, id), next: null }),
+    "GET /companies/:id/chart": async ({ sql }, { id }) =>
+        ofKnownCompany(sql, id, { items: await readChart(sql, id), next: null }),
 
     async "GET /companies/:id/prices"({ sql }, { id, ...request }) {
         const page = await readPage<PricePoint & { id: string }>(sql, request, {
@@ -32,19 +42,31 @@ export const companyRoutes = {
             values: [id],
             order: byTime("at", "at"),
         });
-        return ofKnownCompany(sql, id, mapPage(page, ({ id: _id, ...point }) => point));
+        return ofKnownCompany(
+            sql,
+            id,
+            mapPage(page, ({ id: _id, ...point }) => point),
+        );
     },
 
     async "GET /companies/:id/disclosures"({ sql }, { id, ...request }) {
         const order = byTime<Disclosure>("published_at", "publishedAt");
-        return ofKnownCompany(sql, id, await readPage(sql, request, { select: "SELECT * FROM disclosures WHERE company_id = $1", values: [id], order }));
+        return ofKnownCompany(
+            sql,
+            id,
+            await readPage(sql, request, { select: "SELECT * FROM disclosures WHERE company_id = $1", values: [id], order }),
+        );
     },
 
     "GET /me/watches": listWatches,
 
     async "PUT /me/watches/:companyId"(command, { companyId }) {
         await readCompany(command, companyId);
-        await command.sql.rows("INSERT INTO watches VALUES ($1, $2, $3) ON CONFLICT DO NOTHING", [command.caller.id, companyId, command.now]);
+        await command.sql.rows("INSERT INTO watches VALUES ($1, $2, $3) ON CONFLICT DO NOTHING", [
+            command.caller.id,
+            companyId,
+            command.now,
+        ]);
     },
 
     async "DELETE /me/watches/:companyId"({ sql, caller }, { companyId }) {
@@ -52,7 +74,8 @@ export const companyRoutes = {
     },
 
     "POST /admin/companies": registerCompany,
-    "PATCH /admin/companies/:id": async (command, { id, ...changes }) => saveCompany(command, { ...(await lockCompany(command, id)), ...changes }),
+    "PATCH /admin/companies/:id": async (command, { id, ...changes }) =>
+        saveCompany(command, { ...(await lockCompany(command, id)), ...changes }),
 
     async "POST /admin/companies/:id/disclosures"(command, { id, title, body }) {
         await readCompany(command, id);

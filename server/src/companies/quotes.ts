@@ -25,18 +25,27 @@ export function companyValues({ now, caller }: Viewer): unknown[] {
 }
 
 export function readQuotes(sql: Sql, companyIds: string[], now: Instant): Promise<ServerEvents["price.updated"][]> {
-    return sql.rows(`SELECT c.id AS company_id, ${QUOTE} FROM unnest($2::uuid[]) c (id)`, [startOfSeoulDay(seoulDay(now)), companyIds]);
+    return sql.rows(`SELECT c.id AS company_id, ${QUOTE} FROM unnest($2::uuid[]) c (id)`, [
+        startOfSeoulDay(seoulDay(now)),
+        companyIds,
+    ]);
 }
 
 export async function readCompany(viewer: Viewer, id: string): Promise<Company> {
-    return found(await viewer.sql.row<Company>(`SELECT ${COMPANY} FROM companies c WHERE c.id = $3`, [...companyValues(viewer), id]));
+    return found(
+        await viewer.sql.row<Company>(`SELECT ${COMPANY} FROM companies c WHERE c.id = $3`, [...companyValues(viewer), id]),
+    );
 }
 
 export function listWatches(viewer: Viewer, request: PageRequest): Promise<Page<Company>> {
     return readPage<Company & { addedAt: Instant }>(viewer.sql, request, {
         select: `SELECT ${COMPANY}, w.added_at FROM watches w JOIN companies c ON c.id = w.company_id WHERE w.user_id = $2`,
         values: companyValues(viewer),
-        order: { keys: { "w.added_at": "timestamptz", "w.company_id": "uuid" }, direction: "DESC", of: row => [row.addedAt, row.id] },
+        order: {
+            keys: { "w.added_at": "timestamptz", "w.company_id": "uuid" },
+            direction: "DESC",
+            of: row => [row.addedAt, row.id],
+        },
     });
 }
 

@@ -1,4 +1,14 @@
-import { CONFIRMATION_HOURS, foldText, HOUR_MS, invalid, refuse, shiftInstant, termsOf, type Contract, type Terms } from "@unlisted/common";
+import {
+    CONFIRMATION_HOURS,
+    foldText,
+    HOUR_MS,
+    invalid,
+    refuse,
+    shiftInstant,
+    termsOf,
+    type Contract,
+    type Terms,
+} from "@unlisted/common";
 import { newId } from "../database/ids";
 import type { Desk, Person } from "../desk/desk";
 import { availableShares, ensureHolding, reserveShares } from "../holdings/holdings";
@@ -57,13 +67,24 @@ export async function acceptProposal(command: SignedCommand, { id }: { id: strin
     const available = availableShares(desk.holdingOf(seller.id));
     if (order.side === "buy" && available < terms.quantity) {
         if (command.caller.id === seller.id) throw invalid.sharesShort(available);
-        throw refuse(409, "seller_short", "The seller cannot deliver this quantity now. Ask for a new proposal", "매도인이 지금은 이 수량을 넘길 수 없습니다. 새 제안을 요청해 주세요");
+        throw refuse(
+            409,
+            "seller_short",
+            "The seller cannot deliver this quantity now. Ask for a new proposal",
+            "매도인이 지금은 이 수량을 넘길 수 없습니다. 새 제안을 요청해 주세요",
+        );
     }
 
     const contract = draftContract(command, desk, { ...terms, negotiationId: thread.row.id, buyer, seller });
     closeProposal(command, thread, "accepted");
     changeThread(command, thread, { state: "agreed", contractId: contract.id });
-    recordStep(command, { desk, thread, contract }, "contract_created", { deadline: contract.deadline }, { ...terms, amount: contract.amount });
+    recordStep(
+        command,
+        { desk, thread, contract },
+        "contract_created",
+        { deadline: contract.deadline },
+        { ...terms, amount: contract.amount },
+    );
 
     const remaining = order.remaining - terms.quantity;
     reviseOrder(command, desk, { remaining, status: remaining === 0 ? "filled" : order.status });

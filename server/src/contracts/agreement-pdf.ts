@@ -11,23 +11,48 @@ const REGULAR = join(FONTS_DIR, "Pretendard-Regular.otf");
 const MEDIUM = join(FONTS_DIR, "Pretendard-SemiBold.otf");
 
 const WORDS = bilingual(
-    { record: "Record of confirmation", buyer: "Buyer confirmed", seller: "Seller confirmed", deadline: "Settlement deadline", id: "Contract", hash: "SHA-256 of the text" },
-    { record: "확인 기록", buyer: "매수인 확인", seller: "매도인 확인", deadline: "결제 기한", id: "계약 번호", hash: "계약서 SHA-256" },
+    {
+        record: "Record of confirmation",
+        buyer: "Buyer confirmed",
+        seller: "Seller confirmed",
+        deadline: "Settlement deadline",
+        id: "Contract",
+        hash: "SHA-256 of the text",
+    },
+    {
+        record: "확인 기록",
+        buyer: "매수인 확인",
+        seller: "매도인 확인",
+        deadline: "결제 기한",
+        id: "계약 번호",
+        hash: "계약서 SHA-256",
+    },
 );
 
 function writeTable(pdf: PDFKit.PDFDocument, rows: { label: string; value: string }[]): void {
     for (const { label, value } of rows) {
         if (pdf.y > pdf.page.maxY() - 30) pdf.addPage();
         const top = pdf.y + 3;
-        pdf.font(REGULAR, 9).fillColor("#555").text(label, MARGIN, top).fillColor("black").text(value.normalize(), VALUE_COLUMN, top);
+        pdf.font(REGULAR, 9)
+            .fillColor("#555")
+            .text(label, MARGIN, top)
+            .fillColor("black")
+            .text(value.normalize(), VALUE_COLUMN, top);
         pdf.y += 3;
-        pdf.moveTo(MARGIN, pdf.y).lineTo(pdf.page.width - MARGIN, pdf.y).lineWidth(0.5).stroke("#ccc");
+        pdf.moveTo(MARGIN, pdf.y)
+            .lineTo(pdf.page.width - MARGIN, pdf.y)
+            .lineWidth(0.5)
+            .stroke("#ccc");
     }
     pdf.x = MARGIN;
 }
 
 /** Only what was fixed at the second confirmation goes in, so the file is the same whenever it is made. */
-export function renderAgreement(agreement: Agreement, contract: ContractRow, concluded: { at: Instant; deadline: Instant }): Readable {
+export function renderAgreement(
+    agreement: Agreement,
+    contract: ContractRow,
+    concluded: { at: Instant; deadline: Instant },
+): Readable {
     const info = { Title: `${agreement.en.title} ${contract.paymentRef}`, CreationDate: new Date(concluded.at) };
     const pdf = new PDFDocument({ size: "A4", margin: MARGIN, autoFirstPage: false, font: REGULAR, info });
     for (const language of ["ko", "en"] satisfies Language[]) {
@@ -40,7 +65,10 @@ export function renderAgreement(agreement: Agreement, contract: ContractRow, con
         }
         pdf.moveDown().font(MEDIUM, 10).text(words.record).moveDown(0.2);
         writeTable(pdf, [
-            ...PARTIES.map(party => ({ label: words[party], value: `${contract[`${party}Name`]} · ${seoulTimestamp(contract[`${party}ConfirmedAt`]!)} KST` })),
+            ...PARTIES.map(party => ({
+                label: words[party],
+                value: `${contract[`${party}Name`]} · ${seoulTimestamp(contract[`${party}ConfirmedAt`]!)} KST`,
+            })),
             { label: words.deadline, value: `${seoulTimestamp(concluded.deadline)} KST` },
             { label: words.id, value: contract.id },
             { label: words.hash, value: agreement.hash },

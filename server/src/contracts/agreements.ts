@@ -14,6 +14,8 @@ export function freezeAgreement(command: Command, terms: AgreedTerms): string {
 }
 
 export async function readAgreement(sql: Sql, contractId: string): Promise<Agreement> {
-    const { wording } = await sql.one<{ wording: string }>("SELECT wording FROM agreements WHERE contract_id = $1", [contractId]);
+    const { wording } = await sql.one<{ wording: string }>("SELECT wording FROM agreements WHERE contract_id = $1", [
+        contractId,
+    ]);
     return { hash: hash("sha256", wording), ...(JSON.parse(wording) as Omit<Agreement, "hash">) };
 }

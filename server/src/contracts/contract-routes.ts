@@ -1,4 +1,12 @@
-import { otherParty, refuse, SETTLEMENT_BUSINESS_DAYS, type ContractEvent, type Instant, type Party, type SecuritiesAccount } from "@unlisted/common";
+import {
+    otherParty,
+    refuse,
+    SETTLEMENT_BUSINESS_DAYS,
+    type ContractEvent,
+    type Instant,
+    type Party,
+    type SecuritiesAccount,
+} from "@unlisted/common";
 import { changeUser } from "../accounts/users";
 import { byRevision, readPage } from "../database/paging";
 import type { Deal } from "../desk/desk";
@@ -15,20 +23,46 @@ function confirm(command: SignedCommand, deal: Deal, { party, agreementHash }: {
     if (contract[`${party}ConfirmedAt`] && contract.state !== "failed") return;
     enforceRunning(command, contract);
     if ((agreementHash ?? contract.agreementHash) !== contract.agreementHash) {
-        throw refuse(409, "other_agreement", "This is not the text of this contract. Read it again", "이 계약의 계약서가 아닙니다. 다시 확인해 주세요");
+        throw refuse(
+            409,
+            "other_agreement",
+            "This is not the text of this contract. Read it again",
+            "이 계약의 계약서가 아닙니다. 다시 확인해 주세요",
+        );
     }
-    recordStep(command, deal, "contract_confirmed", { [`${party}ConfirmedAt`]: command.now, [`${party}ConfirmedHash`]: contract.agreementHash }, { party });
+    recordStep(
+        command,
+        deal,
+        "contract_confirmed",
+        { [`${party}ConfirmedAt`]: command.now, [`${party}ConfirmedHash`]: contract.agreementHash },
+        { party },
+    );
     if (!contract[`${otherParty(party)}ConfirmedAt`]) return;
     const deadline = businessDeadline(deal, command.now, SETTLEMENT_BUSINESS_DAYS);
     recordStep(command, deal, "contract_concluded", { state: "awaiting_settlement", deadline }, { deadline });
 }
 
-function setSecuritiesAccount(command: SignedCommand, deal: Deal, { party, broker, number }: SecuritiesAccount & { party: Party }): void {
+function setSecuritiesAccount(
+    command: SignedCommand,
+    deal: Deal,
+    { party, broker, number }: SecuritiesAccount & { party: Party },
+): void {
     const { contract } = deal;
-    if (party !== "buyer") throw refuse(403, "buyer_only", "Only the buyer says where the shares go", "주식을 받을 계좌는 매수인만 정할 수 있습니다");
+    if (party !== "buyer")
+        throw refuse(
+            403,
+            "buyer_only",
+            "Only the buyer says where the shares go",
+            "주식을 받을 계좌는 매수인만 정할 수 있습니다",
+        );
     enforceRunning(command, contract);
     if (contract.state === "paid" && (contract.securitiesAccountSealed || contract.sharesReport)) {
-        throw refuse(409, "account_in_use", "The seller may be sending the shares already. Report a problem to change the account", "매도인이 이미 이전 중일 수 있습니다. 계좌를 바꾸려면 문제를 신고해 주세요");
+        throw refuse(
+            409,
+            "account_in_use",
+            "The seller may be sending the shares already. Report a problem to change the account",
+            "매도인이 이미 이전 중일 수 있습니다. 계좌를 바꾸려면 문제를 신고해 주세요",
+        );
     }
     const securitiesAccountSealed = command.services.secrets.seal(JSON.stringify({ broker, number }));
     changeUser(command, command.caller, { securitiesAccountSealed });
@@ -40,8 +74,10 @@ export const contractRoutes = {
     "POST /contracts/:id/confirm": partyStep(confirm),
     "PUT /contracts/:id/securities-account": partyStep(setSecuritiesAccount),
     "GET /contracts": listOwnContracts,
-    "GET /contracts/:id": async (reading, { id }) => contractView(reading.services, await findOwnContract(reading, id), reading.caller.id),
-    "GET /contracts/:id/agreement": async (reading, { id }) => readAgreement(reading.sql, (await findOwnContract(reading, id)).id),
+    "GET /contracts/:id": async (reading, { id }) =>
+        contractView(reading.services, await findOwnContract(reading, id), reading.caller.id),
+    "GET /contracts/:id/agreement": async (reading, { id }) =>
+        readAgreement(reading.sql, (await findOwnContract(reading, id)).id),
 
     async "GET /contracts/:id/agreement.pdf"(reading, { id }) {
         const contract = await findOwnContract(reading, id);
@@ -49,9 +85,18 @@ export const contractRoutes = {
             "SELECT at, details ->> 'deadline' AS deadline FROM contract_events WHERE contract_id = $1 AND code = 'contract_concluded'",
             [id],
         );
-        if (!concluded) throw refuse(409, "not_concluded", "The PDF is ready once both parties have confirmed", "양측이 모두 확인한 뒤에 PDF를 받을 수 있습니다");
+        if (!concluded)
+            throw refuse(
+                409,
+                "not_concluded",
+                "The PDF is ready once both parties have confirmed",
+                "양측이 모두 확인한 뒤에 PDF를 받을 수 있습니다",
+            );
         const { renderAgreement } = await import("./agreement-pdf");
-        return { filename: `agreement-${contract.paymentRef}.pdf`, content: renderAgreement(await readAgreement(reading.sql, id), contract, concluded) };
+        return {
+            filename: `agreement-${contract.paymentRef}.pdf`,
+            content: renderAgreement(await readAgreement(reading.sql, id), contract, concluded),
+        };
     },
 
     "GET /admin/contracts": listQueue,

@@ -4,7 +4,8 @@ import type { Services } from "../services";
 
 type PerViewer = "settlementAccount" | "securitiesAccount" | "tax";
 
-export interface ContractRow extends Omit<Contract, PerViewer | `${Party}Confirmed`>, Record<`${Party}ConfirmedHash`, string | null> {
+export interface ContractRow
+    extends Omit<Contract, PerViewer | `${Party}Confirmed`>, Record<`${Party}ConfirmedHash`, string | null> {
     securitiesAccountSealed: string | null;
     remindAt: Instant | null;
     sweepAt: Instant | null;
@@ -13,7 +14,8 @@ export interface ContractRow extends Omit<Contract, PerViewer | `${Party}Confirm
 }
 
 function talliesOf(contract: ContractRow): Tally[] {
-    const under = (owner: string, values: Record<string, number>): Tally[] => Object.entries(values).map(([name, value]) => ({ owner, name, value }));
+    const under = (owner: string, values: Record<string, number>): Tally[] =>
+        Object.entries(values).map(([name, value]) => ({ owner, name, value }));
     const month = contract.settledAt && seoulDay(contract.settledAt).slice(0, 7);
     const settledBy = (userId: string, verb: string): Tally[] =>
         month ? under(userId, { settled: 1, [`${month}:trades`]: 1, [`${month}:${verb}`]: contract.amount }) : [];
@@ -34,23 +36,57 @@ function talliesOf(contract: ContractRow): Tally[] {
 
 export const contracts: Table<ContractRow> = {
     ...changeable<ContractRow>("contracts", [
-        "state", "deadline", "buyerConfirmedAt", "sellerConfirmedAt", "buyerConfirmedHash", "sellerConfirmedHash", "securitiesAccountSealed",
-        "paymentReport", "sharesReport", "received", "held", "refundDue", "refundSent", "payoutDue", "payoutSent", "cancelRequestedBy",
-        "failReason", "defaulters", "paidAt", "settledAt", "failedAt", "updatedAt", "remindAt", "sweepAt", "urgency", "revision",
+        "state",
+        "deadline",
+        "buyerConfirmedAt",
+        "sellerConfirmedAt",
+        "buyerConfirmedHash",
+        "sellerConfirmedHash",
+        "securitiesAccountSealed",
+        "paymentReport",
+        "sharesReport",
+        "received",
+        "held",
+        "refundDue",
+        "refundSent",
+        "payoutDue",
+        "payoutSent",
+        "cancelRequestedBy",
+        "failReason",
+        "defaulters",
+        "paidAt",
+        "settledAt",
+        "failedAt",
+        "updatedAt",
+        "remindAt",
+        "sweepAt",
+        "urgency",
+        "revision",
     ]),
     tallies: talliesOf,
 };
 
 /** A viewer who is neither party is an operator. */
 export function contractView({ settings, secrets }: Services, row: ContractRow, viewerId: string): Contract {
-    const { securitiesAccountSealed: sealed, remindAt: _remindAt, sweepAt: _sweepAt, urgency: _urgency, searchText: _searchText, ...shared } = row;
+    const {
+        securitiesAccountSealed: sealed,
+        remindAt: _remindAt,
+        sweepAt: _sweepAt,
+        urgency: _urgency,
+        searchText: _searchText,
+        ...shared
+    } = row;
     const isSeller = viewerId === row.sellerId;
     const percent = settings.TRANSACTION_TAX_PERCENT;
     return Object.assign(shared, {
         buyerConfirmed: row.buyerConfirmedAt !== null,
         sellerConfirmed: row.sellerConfirmedAt !== null,
-        settlementAccount: viewerId === row.buyerId && row.state === "awaiting_settlement" ? settings.SETTLEMENT_ACCOUNT : undefined,
-        securitiesAccount: sealed && (!isSeller || row.state === "paid") ? (JSON.parse(secrets.unseal(sealed)) as SecuritiesAccount) : undefined,
+        settlementAccount:
+            viewerId === row.buyerId && row.state === "awaiting_settlement" ? settings.SETTLEMENT_ACCOUNT : undefined,
+        securitiesAccount:
+            sealed && (!isSeller || row.state === "paid")
+                ? (JSON.parse(secrets.unseal(sealed)) as SecuritiesAccount)
+                : undefined,
         tax: isSeller ? { percent, estimate: estimateTax(row.amount, percent) } : undefined,
     });
 }

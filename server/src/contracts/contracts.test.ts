@@ -7,9 +7,15 @@ const market = useMarket();
 
 test("an unconfirmed contract fails after 24 hours, and its quantity is restored", async () => {
     const { seller, buyer, order, id } = await market.trade("awaiting_confirmation");
-    expect(await buyer.call("POST /contracts/:id/confirm", { id })).toMatchObject({ buyerConfirmed: true, sellerConfirmed: false });
+    expect(await buyer.call("POST /contracts/:id/confirm", { id })).toMatchObject({
+        buyerConfirmed: true,
+        sellerConfirmed: false,
+    });
     await market.pass(23.9 * HOUR_MS);
-    expect([(await buyer.call("GET /me/home")).waiting, (await seller.call("GET /me/home")).waiting]).toMatchObject([[], [{ id }]]);
+    expect([(await buyer.call("GET /me/home")).waiting, (await seller.call("GET /me/home")).waiting]).toMatchObject([
+        [],
+        [{ id }],
+    ]);
     market.offset += 0.11 * HOUR_MS;
     expect(await seller.attempt("POST /contracts/:id/confirm", { id })).toMatchObject({ code: "deadline_passed" });
     await market.pass();
@@ -34,7 +40,13 @@ test("operators' holidays count for new deadlines and extensions, never for one 
     const { operator, buyer, contract, id } = await market.trade("awaiting_settlement");
     await operator.call("DELETE /admin/holidays/:date", { date: "2027-11-02" });
     expect(seoulTimestamp((await buyer.contract({ id })).deadline)).toBe("2027-11-05 23:59:59");
-    const extend = () => operator.attempt("POST /admin/contracts/:id/extend", { id, businessDays: 2, reason: "Bank outage", expectedDeadline: contract.deadline });
+    const extend = () =>
+        operator.attempt("POST /admin/contracts/:id/extend", {
+            id,
+            businessDays: 2,
+            reason: "Bank outage",
+            expectedDeadline: contract.deadline,
+        });
     expect(seoulTimestamp((await extend()).answer.deadline)).toBe("2027-11-09 23:59:59");
     expect(await extend()).toMatchObject({ code: "deadline_changed" });
     expect(await operator.call("GET /admin/queue")).toMatchObject({ holidaysMissingFor: 2028 });
@@ -48,19 +60,25 @@ test("the agreement is fixed when terms are agreed, and its PDF is real text in 
     for (const party of [seller, buyer]) await party.call("POST /contracts/:id/confirm", { id, agreementHash: agreement.hash });
     await operator.call("PATCH /admin/companies/:id", { id: company.id, name: "Renamed" });
     expect(await seller.call("GET /contracts/:id/agreement", { id })).toEqual(agreement);
-    const { text } = await extractText(new Uint8Array(await buyer.call("GET /contracts/:id/agreement.pdf", { id })), { mergePages: true });
-    for (const part of ["김민수", "이서연", "12,345,000", company.name, agreement.ko.title, agreement.en.title, agreement.hash]) expect(text).toContain(part);
+    const { text } = await extractText(new Uint8Array(await buyer.call("GET /contracts/:id/agreement.pdf", { id })), {
+        mergePages: true,
+    });
+    for (const part of ["김민수", "이서연", "12,345,000", company.name, agreement.ko.title, agreement.en.title, agreement.hash])
+        expect(text).toContain(part);
     expect(text).not.toContain("Renamed");
 });
 
 test("the buyer's securities account is remembered, and shown to the seller only while the payment is held", async () => {
     const { operator, seller, buyer, company, id } = await market.trade("awaiting_settlement");
-    const set = person => person.attempt("PUT /contracts/:id/securities-account", { id, broker: "Test Securities", number: "123-45-678901" });
+    const set = person =>
+        person.attempt("PUT /contracts/:id/securities-account", { id, broker: "Test Securities", number: "123-45-678901" });
     const securitiesAccount = { broker: "Test Securities", number: "12345678901" };
     expect([await set(seller), await set(buyer)]).toMatchObject([{ status: 403 }, { answer: { securitiesAccount } }]);
     expect(await seller.contract({ id })).not.toHaveProperty("securitiesAccount");
     await operator.call("POST /admin/contracts/:id/paid", { id });
     expect(await seller.contract({ id })).toMatchObject({ securitiesAccount });
     expect(await set(buyer)).toMatchObject({ code: "account_in_use" });
-    expect(await buyer.contract(await market.trade("awaiting_confirmation", { seller, buyer, company }))).toMatchObject({ securitiesAccount });
+    expect(await buyer.contract(await market.trade("awaiting_confirmation", { seller, buyer, company }))).toMatchObject({
+        securitiesAccount,
+    });
 });

@@ -6,12 +6,18 @@ const TIER = 1e13;
 
 /** Three hours before confirmation closes; for a bank step, when the banks open on the last day. */
 export function reminderTime({ state, deadline }: ContractRow): Instant {
-    return state === "awaiting_confirmation" ? shiftInstant(deadline, -3 * HOUR_MS) : shiftInstant(startOfSeoulDay(seoulDay(deadline)), 9 * HOUR_MS);
+    return state === "awaiting_confirmation"
+        ? shiftInstant(deadline, -3 * HOUR_MS)
+        : shiftInstant(startOfSeoulDay(seoulDay(deadline)), 9 * HOUR_MS);
 }
 
 /** The queue runs: reports to check, then by deadline, then finished contracts from the latest. */
 export function scheduleOf(contract: ContractRow): Pick<ContractRow, "sweepAt" | "urgency"> {
-    if (!isActive(contract.state)) return { sweepAt: null, urgency: 3 * TIER - Date.parse(contract.settledAt ?? contract.failedAt!) };
+    if (!isActive(contract.state))
+        return { sweepAt: null, urgency: 3 * TIER - Date.parse(contract.settledAt ?? contract.failedAt!) };
     if (awaitsOperator(contract)) return { sweepAt: null, urgency: Date.parse(contract.deadline) };
-    return { sweepAt: contract.remindAt ?? shiftInstant(contract.deadline, 1000), urgency: TIER + Date.parse(contract.deadline) };
+    return {
+        sweepAt: contract.remindAt ?? shiftInstant(contract.deadline, 1000),
+        urgency: TIER + Date.parse(contract.deadline),
+    };
 }

@@ -42,7 +42,10 @@ export class Changes {
                 if (before) add(-1, count(before as never));
             }
         }
-        return [...sums.keys()].sort().map(key => sums.get(key)!).filter(tally => tally.value !== 0);
+        return [...sums.keys()]
+            .sort()
+            .map(key => sums.get(key)!)
+            .filter(tally => tally.value !== 0);
     }
 
     async store(sql: Sql): Promise<void> {
@@ -55,6 +58,9 @@ export class Changes {
         const writes = batches.map(({ table }, index) => `w${index} AS (${table.statement(`$${index + 1}`)} RETURNING 1)`);
         // Reading each write in turn fixes their order, which keeps the tallies last in the lock order.
         const inTurn = batches.map((_, index) => `(SELECT count(*) FROM w${index})`);
-        await sql.rows(`WITH ${writes.join()} SELECT ${inTurn.join()}`, batches.map(({ rows }) => JSON.stringify(rows.map(toColumns))));
+        await sql.rows(
+            `WITH ${writes.join()} SELECT ${inTurn.join()}`,
+            batches.map(({ rows }) => JSON.stringify(rows.map(toColumns))),
+        );
     }
 }

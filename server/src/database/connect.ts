@@ -8,14 +8,21 @@ import { columnTypes } from "./row-shapes";
 const OLDEST_POSTGRES = 150_000;
 
 export function postgresOptions(connectionString: string): pg.ClientConfig {
-    return { connectionString, types: columnTypes, connectionTimeoutMillis: 3000, keepAlive: true, keepAliveInitialDelayMillis: 5000 };
+    return {
+        connectionString,
+        types: columnTypes,
+        connectionTimeoutMillis: 3000,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: 5000,
+    };
 }
 
 function createPool(config: pg.PoolConfig, log: Logger, ...onConnect: string[]): pg.Pool {
     const prepare = async (client: pg.ClientBase): Promise<void> => {
         // The query in progress reports the fault. Without a listener it would also end the process.
         client.on("error", () => undefined);
-        for (const statement of [...onConnect, "SET timezone = 'UTC'; SET datestyle = 'ISO'; SET jit = off"]) await client.query(statement);
+        for (const statement of [...onConnect, "SET timezone = 'UTC'; SET datestyle = 'ISO'; SET jit = off"])
+            await client.query(statement);
     };
     const pool = new pg.Pool({ ...config, idleTimeoutMillis: 0, onConnect: prepare });
     return pool.on("error", err => log.warn({ err }, "lost an idle database connection"));
@@ -26,17 +33,25 @@ export async function connectDatabase(settings: Settings, log: Logger): Promise<
         const { openEmbedded } = await import("./embedded");
         const { stream, close } = await openEmbedded(settings.DATA_DIR);
         // There is one backend: a second connection would read the first one's rows, and a new one inherits the old one's state.
-        return new Database(createPool({ stream, max: 1, user: "postgres", ssl: false, types: columnTypes }, log, "ROLLBACK", "DISCARD ALL"), log, close);
+        return new Database(
+            createPool({ stream, max: 1, user: "postgres", ssl: false, types: columnTypes }, log, "ROLLBACK", "DISCARD ALL"),
+            log,
+            close,
+        );
     }
     // A frozen process must not keep its locks for ever.
     const limits = "SET idle_in_transaction_session_timeout = '60s'; SET default_transaction_isolation = 'read committed'";
-    const database = new Database(createPool({ ...postgresOptions(settings.DATABASE_URL), max: settings.DATABASE_POOL_SIZE }, log, limits), log);
+    const database = new Database(
+        createPool({ ...postgresOptions(settings.DATABASE_URL), max: settings.DATABASE_POOL_SIZE }, log, limits),
+        log,
+    );
     try {
         const { version, encoding } = await database.one<{ version: number; encoding: string }>(
             "SELECT current_setting('server_version_num')::int AS version, current_setting('server_encoding') AS encoding",
         );
         if (version < OLDEST_POSTGRES) throw new Error("PostgreSQL 15 or later is needed");
-        if (encoding !== "UTF8" && encoding !== "SQL_ASCII") throw new Error(`its encoding is ${encoding}; create it with UTF8`);
+        if (encoding !== "UTF8" && encoding !== "SQL_ASCII")
+            throw new Error(`its encoding is ${encoding}; create it with UTF8`);
         return database;
     } catch (error) {
         await database.close();

@@ -42,7 +42,8 @@ export class Connection extends Sql {
         try {
             return toRows(await this.client.query({ name: statementNames.get(text), text, values, rowMode: "array" }));
         } catch (error) {
-            const isOurs = error instanceof pg.DatabaseError ? !UNAVAILABLE.test(error.code ?? "") : error instanceof RangeError;
+            const isOurs =
+                error instanceof pg.DatabaseError ? !UNAVAILABLE.test(error.code ?? "") : error instanceof RangeError;
             throw isOurs ? error : new DatabaseAway(error as Error);
         }
     }
@@ -96,7 +97,8 @@ export class Database extends Sql {
                 } catch (err) {
                     if (err instanceof DatabaseAway) throw err;
                     await connection.rows("ROLLBACK");
-                    const isChance = err instanceof pg.DatabaseError && (err.code === DEADLOCK || err.constraint === "unique_payment_ref");
+                    const isChance =
+                        err instanceof pg.DatabaseError && (err.code === DEADLOCK || err.constraint === "unique_payment_ref");
                     if (!isChance || attempt === MAX_ATTEMPTS) throw err;
                     this.log[err.code === DEADLOCK ? "error" : "info"]({ err }, "retrying a transaction");
                 }

@@ -8,7 +8,10 @@ interface Waiting<Item, Result> {
  * Serves whatever is waiting with one call of `run`, one call at a time, so items keep their order.
  * An idle server adds no delay; a busy one pays for one round trip per group.
  */
-export function grouped<Item, Result>(maxSize: number, run: (items: Item[]) => Promise<Result[]>): (item: Item) => Promise<Result> {
+export function grouped<Item, Result>(
+    maxSize: number,
+    run: (items: Item[]) => Promise<Result[]>,
+): (item: Item) => Promise<Result> {
     const queue: Waiting<Item, Result>[] = [];
     let isRunning = false;
 

@@ -9,7 +9,10 @@ import { LOCKS } from "./locks";
 export function refuseNewer(migrations: string[], what: string): void {
     const known = readdirSync(MIGRATIONS_DIR).map(file => basename(file, ".sql"));
     const unknown = migrations.find(name => !known.includes(name));
-    if (unknown) throw new SetupError(`This ${what} is from a newer release than ${VERSION} (it has migration ${unknown}). Upgrade first`);
+    if (unknown)
+        throw new SetupError(
+            `This ${what} is from a newer release than ${VERSION} (it has migration ${unknown}). Upgrade first`,
+        );
 }
 
 export async function appliedMigrations(sql: Sql): Promise<string[]> {

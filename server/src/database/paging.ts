@@ -23,10 +23,19 @@ export function writeCursor(values: unknown[]): string {
 
 export function readCursor(cursor: string, types: KeyType[]): unknown[] {
     try {
-        const values = z.array(z.unknown()).length(types.length).parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
+        const values = z
+            .array(z.unknown())
+            .length(types.length)
+            .parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
         return types.map((type, index) => KEY_TYPES[type].parse(values[index]));
     } catch {
-        throw refuse(422, "bad_cursor", "The cursor is not one that this list gave", "이 목록에서 받은 커서가 아닙니다", "cursor");
+        throw refuse(
+            422,
+            "bad_cursor",
+            "The cursor is not one that this list gave",
+            "이 목록에서 받은 커서가 아닙니다",
+            "cursor",
+        );
     }
 }
 
@@ -37,8 +46,16 @@ export interface Ordering<Row> {
     of: (row: Row) => unknown[];
 }
 
-export function byTime<Row extends { id: string }>(column: string, field: keyof Row, direction: "ASC" | "DESC" = "DESC"): Ordering<Row> {
-    return { keys: { [column]: "timestamptz", [column.replace(/\w+$/, "id")]: "uuid" }, direction, of: row => [row[field], row.id] };
+export function byTime<Row extends { id: string }>(
+    column: string,
+    field: keyof Row,
+    direction: "ASC" | "DESC" = "DESC",
+): Ordering<Row> {
+    return {
+        keys: { [column]: "timestamptz", [column.replace(/\w+$/, "id")]: "uuid" },
+        direction,
+        of: row => [row[field], row.id],
+    };
 }
 
 /** For histories, where several entries can share one instant. */
@@ -63,14 +80,19 @@ export async function readPage<Row>(sql: Sql, { cursor, limit }: PageRequest, qu
     const bind = (value: unknown): string => `$${values.push(value)}`;
     const [columns, types] = [Object.keys(order.keys), Object.values(order.keys)];
 
-    const conditions = Object.entries(filters).flatMap(([condition, value]) => (value ? [condition.split("?").join(bind(value))] : []));
+    const conditions = Object.entries(filters).flatMap(([condition, value]) =>
+        value ? [condition.split("?").join(bind(value))] : [],
+    );
     if (cursor !== undefined) {
         const last = readCursor(cursor, types).map((value, index) => `${bind(value)}::${types[index]}`);
         conditions.push(`(${columns.join()}) ${order.direction === "ASC" ? ">" : "<"} (${last.join()})`);
     }
     const sorting = `ORDER BY ${columns.map(column => `${column} ${order.direction}`).join()} LIMIT ${bind(limit + 1)}`;
     const rest = `${conditions.map(condition => `AND ${condition}`).join(" ")} ${sorting}`;
-    const rows = await sql.rows<Row>(typeof select === "string" ? `${select} ${rest}` : `${select(rest, sorting)} ${sorting}`, values);
+    const rows = await sql.rows<Row>(
+        typeof select === "string" ? `${select} ${rest}` : `${select(rest, sorting)} ${sorting}`,
+        values,
+    );
     return { items: rows.slice(0, limit), next: rows.length > limit ? writeCursor(order.of(rows[limit - 1]!)) : null };
 }
 

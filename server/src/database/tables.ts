@@ -15,7 +15,9 @@ export interface Table<Row> {
 }
 
 export function appendOnly<Row>(name: string, onConflict = ""): Table<Row> {
-    return { statement: rows => `INSERT INTO ${name} SELECT * FROM json_populate_recordset(NULL::${name}, ${rows}) ${onConflict}` };
+    return {
+        statement: rows => `INSERT INTO ${name} SELECT * FROM json_populate_recordset(NULL::${name}, ${rows}) ${onConflict}`,
+    };
 }
 
 /** Only the fields listed here can change once a row is stored. */
@@ -24,7 +26,10 @@ export function changeable<Row>(name: string, fields: (keyof Row & string)[], ke
     return appendOnly(name, `ON CONFLICT (${key}) DO UPDATE SET ${assignments.join()}`);
 }
 
-export const tallies = appendOnly<Tally>("tallies", "ON CONFLICT (owner, name) DO UPDATE SET value = tallies.value + excluded.value");
+export const tallies = appendOnly<Tally>(
+    "tallies",
+    "ON CONFLICT (owner, name) DO UPDATE SET value = tallies.value + excluded.value",
+);
 
 /** The platform's own totals are spread over sixteen rows each, so that trades do not queue for one. */
 export function platformShard(id: string): string {

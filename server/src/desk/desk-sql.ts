@@ -7,7 +7,8 @@ const OF_CONTRACT = "SELECT order_id, negotiation_id FROM contracts WHERE id =";
 const TARGETS = {
     order: "SELECT $1::uuid, NULL::uuid",
     thread: "SELECT order_id, id FROM negotiations WHERE id = $1",
-    proposal: "SELECT order_id, id FROM negotiations WHERE id = (SELECT negotiation_id FROM messages WHERE id = $1 AND kind = 'proposal')",
+    proposal:
+        "SELECT order_id, id FROM negotiations WHERE id = (SELECT negotiation_id FROM messages WHERE id = $1 AND kind = 'proposal')",
     contract: `${OF_CONTRACT} $1`,
     contracts: `${OF_CONTRACT} ANY($1)`,
     deposit: `${OF_CONTRACT} (SELECT contract_id FROM deposits WHERE id = $1)`,

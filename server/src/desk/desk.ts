@@ -32,6 +32,10 @@ export interface Deal {
 
 export function dealsOn(desks: Desk[]): Deal[] {
     return desks.flatMap(desk =>
-        desk.contracts.map(contract => ({ desk, contract, thread: desk.threads.find(({ row }) => row.id === contract.negotiationId)! })),
+        desk.contracts.map(contract => ({
+            desk,
+            contract,
+            thread: desk.threads.find(({ row }) => row.id === contract.negotiationId)!,
+        })),
     );
 }

@@ -35,7 +35,9 @@ async function load(command: Command, orders: LockedOrder[]): Promise<Loaded> {
 function assemble(orders: LockedOrder[], loaded: Loaded): Desk[] {
     const companies = new Map(loaded.companies.map(company => [company.id, company]));
     const people = new Map(loaded.people.map(person => [person.id, person]));
-    const holdings = new Map(loaded.holdings?.map(row => [row.userId + row.companyId, { ...row, companyName: companies.get(row.companyId)!.name }]));
+    const holdings = new Map(
+        loaded.holdings?.map(row => [row.userId + row.companyId, { ...row, companyName: companies.get(row.companyId)!.name }]),
+    );
     const desks = new Map<string, Desk>();
     for (const { threadIds: _named, ...order } of orders) {
         const company = companies.get(order.companyId)!;
@@ -65,7 +67,11 @@ async function open(command: Command, target: Target, id: string | string[]): Pr
     return { desks, threadId: orders[0]?.threadIds[0] };
 }
 
-export async function openDesks(command: Command, target: "company" | "investor" | "contracts", id: string | string[]): Promise<Desk[]> {
+export async function openDesks(
+    command: Command,
+    target: "company" | "investor" | "contracts",
+    id: string | string[],
+): Promise<Desk[]> {
     return (await open(command, target, id)).desks;
 }
 
@@ -74,10 +80,15 @@ export async function openOrder(command: Command, id: string): Promise<Desk> {
 }
 
 /** A thread of the caller's own. */
-export async function openThread(command: Command, target: "thread" | "proposal", id: string): Promise<{ desk: Desk; thread: Thread }> {
+export async function openThread(
+    command: Command,
+    target: "thread" | "proposal",
+    id: string,
+): Promise<{ desk: Desk; thread: Thread }> {
     const { desks, threadId } = await open(command, target, id);
     const desk = found(desks[0]);
-    const isNamedAndMine = ({ row }: Thread): boolean => row.id === threadId && [row.initiatorId, row.ownerId].includes(command.actorId!);
+    const isNamedAndMine = ({ row }: Thread): boolean =>
+        row.id === threadId && [row.initiatorId, row.ownerId].includes(command.actorId!);
     return { desk, thread: found(desk.threads.find(isNamedAndMine)) };
 }
 

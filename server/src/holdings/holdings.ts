@@ -42,9 +42,23 @@ export function reserveShares(command: Command, holding: HoldingRow, count: numb
 }
 
 /** The only way that a holding's quantity changes, so the ledger always explains it. */
-export function postShares(command: Command, holding: HoldingRow, change: number, why: Pick<ShareEntry, "contractId" | "reason">): void {
+export function postShares(
+    command: Command,
+    holding: HoldingRow,
+    change: number,
+    why: Pick<ShareEntry, "contractId" | "reason">,
+): void {
     if (change === 0) return;
     changeHolding(command, holding, { quantity: holding.quantity + change });
     const { userId, companyId, quantity: balance } = holding;
-    command.insert(shareEntries, { id: newId(), userId, companyId, change, balance, ...why, actorId: command.actorId, at: command.now });
+    command.insert(shareEntries, {
+        id: newId(),
+        userId,
+        companyId,
+        change,
+        balance,
+        ...why,
+        actorId: command.actorId,
+        at: command.now,
+    });
 }

@@ -15,7 +15,8 @@ const ACCESS = {
     "401 403 in in 403": "POST /orders{|/:id/negotiations}",
     "401 404 404 in 404": `GET /orders/:id{|/history}, GET /negotiations/:id{|/messages|/proposals|/counterparty|/reports},
         GET /contracts/:id{|/agreement|/agreement.pdf|/deposits}`,
-    "401 403 404 in 403": "PATCH /orders/:id, POST /negotiations/:id/proposals, POST /proposals/:id/accept, POST /contracts/:id/confirm",
+    "401 403 404 in 403":
+        "PATCH /orders/:id, POST /negotiations/:id/proposals, POST /proposals/:id/accept, POST /contracts/:id/confirm",
     "401 404 404 in 403": `POST /orders/:id/cancel, POST /negotiations/:id/{read|end|reports}, {PUT|DELETE} /negotiations/:id/block,
         POST /proposals/:id/{decline|retract}, POST /contracts/:id/report-sent, {POST|DELETE} /contracts/:id/cancel`,
     "401 404 404 403 403": "PUT /contracts/:id/securities-account",
@@ -27,8 +28,17 @@ const ACCESS = {
         POST /admin/{deposits/:id/reverse|disbursements/:id/sent|statements|statements/preview|reports/:id/resolve|negotiations/:id/transcript}`,
 };
 
-const expand = pattern => /\{(.*)\}/.exec(pattern)?.[1].split("|").map(choice => pattern.replace(/\{.*\}/, choice)) ?? [pattern];
-const table = Object.entries(ACCESS).flatMap(([outcomes, patterns]) => patterns.split(/,\s+/).flatMap(expand).map(name => [name, outcomes]));
+const expand = pattern =>
+    /\{(.*)\}/
+        .exec(pattern)?.[1]
+        .split("|")
+        .map(choice => pattern.replace(/\{.*\}/, choice)) ?? [pattern];
+const table = Object.entries(ACCESS).flatMap(([outcomes, patterns]) =>
+    patterns
+        .split(/,\s+/)
+        .flatMap(expand)
+        .map(name => [name, outcomes]),
+);
 
 const market = useMarket();
 let scene, callers;
@@ -40,16 +50,24 @@ beforeAll(async () => {
 
 test("the table, the server and /openapi.json list the same routes", async () => {
     const { paths } = await market.operator.call("GET /openapi.json");
-    const published = Object.entries(paths).flatMap(([path, item]) => Object.keys(item).map(method => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ":$1")}`));
+    const published = Object.entries(paths).flatMap(([path, item]) =>
+        Object.keys(item).map(method => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ":$1")}`),
+    );
     expect(table.map(([name]) => name).sort()).toEqual(Object.keys(routes).sort());
     expect(published.sort()).toEqual(Object.keys(routes).sort());
-    expect(paths["/orders"].post.requestBody.content["application/json"].schema.properties.price).toMatchObject({ type: "integer", minimum: 1 });
+    expect(paths["/orders"].post.requestBody.content["application/json"].schema.properties.price).toMatchObject({
+        type: "integer",
+        minimum: 1,
+    });
 });
 
 test.each(table)("%s answers %s", async (name, expected) => {
     const outcomes = [];
     for (const caller of callers) {
-        const status = await caller.send(name, scene.inputFor(name)).then(() => 200, error => error.problem.status);
+        const status = await caller.send(name, scene.inputFor(name)).then(
+            () => 200,
+            error => error.problem.status,
+        );
         outcomes.push([200, 409, 422].includes(status) ? "in" : status);
     }
     expect(outcomes.join(" ")).toBe(expected);

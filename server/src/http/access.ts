@@ -12,6 +12,11 @@ export function enforceAccess(access: RouteSpec["access"], caller: Pick<User, "r
         throw refuse(403, "verification_pending", "Verification pending", "본인 확인 대기 중입니다");
     }
     if (access === "trader" && caller.verification === "rejected") {
-        throw refuse(403, "verification_rejected", "Verification was rejected. Submit your details again", "본인 확인이 반려되었습니다. 정보를 다시 제출해 주세요");
+        throw refuse(
+            403,
+            "verification_rejected",
+            "Verification was rejected. Submit your details again",
+            "본인 확인이 반려되었습니다. 정보를 다시 제출해 주세요",
+        );
     }
 }

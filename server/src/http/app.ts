@@ -39,7 +39,10 @@ function answerProblem({ log }: Services): ErrorRequestHandler {
         const refusal = toRefusal(error, log, response.locals.requestId as string);
         if (refusal instanceof TooMany) response.setHeader("Retry-After", refusal.retryAfterSeconds);
         if (refusal.status === 401) response.setHeader("WWW-Authenticate", "Bearer");
-        response.status(refusal.status).type("application/problem+json").json(refusal.toProblem(languageOf(request)));
+        response
+            .status(refusal.status)
+            .type("application/problem+json")
+            .json(refusal.toProblem(languageOf(request)));
     };
 }
 
@@ -47,8 +50,17 @@ export function createApp(services: Services, gatekeeper: Gatekeeper, handlers: 
     const app = express().disable("etag").disable("x-powered-by");
     trustProxy(app, services.settings.TRUST_PROXY);
     // The chart is WebAssembly, React Native for Web writes inline styles, and TLS ends at the proxy.
-    const directives = { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], styleSrc: ["'self'", "'unsafe-inline'"], fontSrc: ["'self'"], upgradeInsecureRequests: null };
-    app.use(observe(services), helmet({ contentSecurityPolicy: { directives } }), express.json({ limit: "1mb", strict: false }));
+    const directives = {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        upgradeInsecureRequests: null,
+    };
+    app.use(
+        observe(services),
+        helmet({ contentSecurityPolicy: { directives } }),
+        express.json({ limit: "1mb", strict: false }),
+    );
     app.use(createRouter(services, gatekeeper, handlers));
     app.get("/", (_request, response) => response.redirect("/app"));
     app.use("/app", createWebApp());

@@ -12,17 +12,41 @@ const CASES = Number(process.env.FUZZ_CASES ?? 1500);
 const market = useMarket();
 
 const NASTY = [
-    ...["1e999", "-0", "9007199254740993", "2147483648", "10000000000", "0.5", "null", '{"__proto__":{"role":"operator"}}', '{"toString":1}'],
-    ...['""', '" "', '"\\u0000"', '"\\ud800"', '"0000-00-00"', '"9999-12-31"', '"2027-02-30"', `"'; DROP TABLE users; --"`, '"%"', '"WyJ4Il0"'],
+    ...[
+        "1e999",
+        "-0",
+        "9007199254740993",
+        "2147483648",
+        "10000000000",
+        "0.5",
+        "null",
+        '{"__proto__":{"role":"operator"}}',
+        '{"toString":1}',
+    ],
+    ...[
+        '""',
+        '" "',
+        '"\\u0000"',
+        '"\\ud800"',
+        '"0000-00-00"',
+        '"9999-12-31"',
+        '"2027-02-30"',
+        `"'; DROP TABLE users; --"`,
+        '"%"',
+        '"WyJ4Il0"',
+    ],
     "[".repeat(3000) + "]".repeat(3000),
     `"${"x".repeat(6000)}"`,
 ];
 const jsonText = fc.oneof(fc.constantFrom(...NASTY), fc.json({ maxDepth: 2, stringUnit: "binary" }), fc.integer().map(String));
-const cases = (count, targets) => fc.sample(fc.tuple(fc.constantFrom(...targets), fc.nat(), jsonText), { seed: 7, numRuns: count, unbiased: true });
+const cases = (count, targets) =>
+    fc.sample(fc.tuple(fc.constantFrom(...targets), fc.nat(), jsonText), { seed: 7, numRuns: count, unbiased: true });
 const HOLE = "HOLE";
 
 async function snapshot() {
-    const sums = TABLES.filter(table => table !== "throttles").map(table => `(SELECT sum(hashtext(t::text)) FROM ${table} t) AS ${table}`);
+    const sums = TABLES.filter(table => table !== "throttles").map(
+        table => `(SELECT sum(hashtext(t::text)) FROM ${table} t) AS ${table}`,
+    );
     return market.sql(`SELECT ${sums.join()}`);
 }
 
@@ -40,8 +64,15 @@ test("generated input never gets a 5xx, and a refusal changes nothing", { timeou
         const { body, query, access } = routes[name];
         const fields = [...Object.keys((body ?? query)?.shape ?? {}), ...(name.match(/(?<=:)\w+/g) ?? [])];
         if (fields.length === 0) continue;
-        const { method, url, data } = routeRequest(name, { ...scene.inputFor(name), token: "none", [fields[pick % fields.length]]: HOLE });
-        const path = url.replace(HOLE, encodeURIComponent(json.slice(0, 3000).replaceAll('"', "").replace("\\u0000", "\0").toWellFormed()) || "x");
+        const { method, url, data } = routeRequest(name, {
+            ...scene.inputFor(name),
+            token: "none",
+            [fields[pick % fields.length]]: HOLE,
+        });
+        const path = url.replace(
+            HOLE,
+            encodeURIComponent(json.slice(0, 3000).replaceAll('"', "").replace("\\u0000", "\0").toWellFormed()) || "x",
+        );
         const text = data && (pick % 20 ? JSON.stringify(data).replace(`"${HOLE}"`, () => json) : json);
         const answer = await send(access === "operator" ? scene.operator : scene.seller, method, path, text);
         expect(answer.status, `${name} ${json.slice(0, 80)}`).toBeLessThan(500);
@@ -61,7 +92,10 @@ test("generated frames are answered or refused, and leave the socket open", { ti
     const device = await buyer.connect();
     for (const [type, pick, json] of cases(CASES / 5, ["auth", "message.send", "typing", "companies.view", "unknown"])) {
         const data = { negotiationId: thread.id, clientId: randomUUID(), text: "hello", companyIds: [], token: "x" };
-        const frame = JSON.stringify({ type, data: { ...data, [Object.keys(data)[pick % 5]]: HOLE } }).replace(`"${HOLE}"`, () => json);
+        const frame = JSON.stringify({ type, data: { ...data, [Object.keys(data)[pick % 5]]: HOLE } }).replace(
+            `"${HOLE}"`,
+            () => json,
+        );
         market.offset += 100;
         device.socket.send([frame, frame, json, frame.slice(1)][pick % 4]);
         await device.drain();

@@ -27,7 +27,10 @@ export interface Download {
 }
 
 type Spec<Name extends RouteName> = (typeof routes)[Name];
-type Context<Name extends RouteName> = Spec<Name> extends { access: "public" } ? Visit : Name extends ReadRoute ? Reading : SignedCommand;
+type Context<Name extends RouteName> =
+    Spec<Name> extends { access: "public" } ? Visit : Name extends ReadRoute ? Reading : SignedCommand;
 type Answer<Name extends RouteName> = Spec<Name> extends { file: string } ? Download : RouteAnswer<Name>;
 
-export type Handlers = { [Name in RouteName]: (context: Context<Name>, input: RouteValues<Name>) => Promise<Answer<Name>> | Answer<Name> };
+export type Handlers = {
+    [Name in RouteName]: (context: Context<Name>, input: RouteValues<Name>) => Promise<Answer<Name>> | Answer<Name>;
+};

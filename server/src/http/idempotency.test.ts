@@ -14,7 +14,11 @@ test("repeats of a write, even at once, get the first answer and make one order"
 test("a repeat is answered before the version check, and the key fits no other request", async () => {
     const { seller, order } = await market.trade("order");
     const modify = price => seller.attempt("PATCH /orders/:id", { id: order.id, version: 1, price }, key);
-    expect([await modify(100), await modify(100), await modify(200)]).toMatchObject([{ answer: { version: 2 } }, { answer: { version: 2 } }, { status: 422 }]);
+    expect([await modify(100), await modify(100), await modify(200)]).toMatchObject([
+        { answer: { version: 2 } },
+        { answer: { version: 2 } },
+        { status: 422 },
+    ]);
 });
 
 test("keys are per user, and a refusal does not use one up", async () => {

@@ -5,7 +5,9 @@ import { VERSION } from "../paths";
 
 function describeRoute(name: string, spec: RouteSpec): RouteConfig {
     const [method, path] = name.split(" ") as [string, string];
-    const parameters = [...path.matchAll(/:(\w+)/g)].map(([, parameter]) => [parameter!, parameter === "date" ? z.iso.date() : z.uuid()] as const);
+    const parameters = [...path.matchAll(/:(\w+)/g)].map(
+        ([, parameter]) => [parameter!, parameter === "date" ? z.iso.date() : z.uuid()] as const,
+    );
     const isSigned = spec.access !== "public";
     const schema = spec.file ? z.string() : spec.answer;
     return {
@@ -21,7 +23,9 @@ function describeRoute(name: string, spec: RouteSpec): RouteConfig {
             body: spec.body && { content: { "application/json": { schema: spec.body } } },
         },
         responses: {
-            ...(schema ? { 200: { description: "Done", content: { [spec.file ?? "application/json"]: { schema } } } } : { 204: { description: "Done" } }),
+            ...(schema
+                ? { 200: { description: "Done", content: { [spec.file ?? "application/json"]: { schema } } } }
+                : { 204: { description: "Done" } }),
             default: { description: "Refused", content: { "application/problem+json": { schema: Problem } } },
         },
     };
@@ -31,7 +35,10 @@ function generate(): object {
     const registry = new OpenAPIRegistry();
     registry.registerComponent("securitySchemes", "bearer", { type: "http", scheme: "bearer" });
     for (const [name, spec] of Object.entries(routes)) registry.registerPath(describeRoute(name, spec));
-    return new OpenApiGeneratorV31(registry.definitions).generateDocument({ openapi: "3.1.0", info: { title: "Unlisted Stock Trading", version: VERSION } });
+    return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+        openapi: "3.1.0",
+        info: { title: "Unlisted Stock Trading", version: VERSION },
+    });
 }
 
 let document: object | undefined;

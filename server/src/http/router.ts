@@ -42,13 +42,17 @@ export function createRouter(services: Services, gatekeeper: Gatekeeper, handler
             if (input instanceof Error) throw input;
             return (handlers[name] as (context: object, input: object) => unknown)(context, input);
         };
-        if (spec.access === "public") return sendJson(response, JSON.stringify(await handle({ services, address: request.ip })));
+        if (spec.access === "public")
+            return sendJson(response, JSON.stringify(await handle({ services, address: request.ip })));
 
         const pass = await gatekeeper.readHeader(request.headers.authorization);
         response.locals.userId = pass.userId;
         services.limits.requests.spend(pass.userId);
         if (!name.startsWith("GET")) {
-            return sendJson(response, await signedWrite(services, { name, spec, pass, input, key: request.get("Idempotency-Key") }, handle));
+            return sendJson(
+                response,
+                await signedWrite(services, { name, spec, pass, input, key: request.get("Idempotency-Key") }, handle),
+            );
         }
         const caller = await gatekeeper.admit(pass);
         enforceAccess(spec.access, caller);

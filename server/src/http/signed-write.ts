@@ -13,7 +13,13 @@ import { signedOut } from "./problems";
 const KEY_LIFETIME_MS = 7 * DAY_MS;
 const MAX_KEY_LENGTH = 255;
 // These change the caller's own row, and upgrading a shared lock invites deadlock.
-const SELF_CHANGING: RouteName[] = ["PATCH /me", "POST /me/password", "POST /me/verification", "PUT /me/push-token", "PUT /contracts/:id/securities-account"];
+const SELF_CHANGING: RouteName[] = [
+    "PATCH /me",
+    "POST /me/password",
+    "POST /me/verification",
+    "PUT /me/push-token",
+    "PUT /contracts/:id/securities-account",
+];
 
 interface KeyRow {
     userId: string;
@@ -43,11 +49,20 @@ export interface WriteRequest {
 }
 
 /** What every signed-in write shares: one transaction, the Idempotency-Key, access, and the operators' audit log. */
-export function signedWrite(services: Services, request: WriteRequest, handle: (command: SignedCommand) => unknown): Promise<string | undefined> {
+export function signedWrite(
+    services: Services,
+    request: WriteRequest,
+    handle: (command: SignedCommand) => unknown,
+): Promise<string | undefined> {
     const { name, spec, pass, input } = request;
     const { secrets } = services;
     if (request.key && request.key.length > MAX_KEY_LENGTH) {
-        throw refuse(422, "bad_idempotency_key", `Idempotency-Key is longer than ${MAX_KEY_LENGTH} characters`, `Idempotency-Key가 ${MAX_KEY_LENGTH}자를 넘습니다`);
+        throw refuse(
+            422,
+            "bad_idempotency_key",
+            `Idempotency-Key is longer than ${MAX_KEY_LENGTH} characters`,
+            `Idempotency-Key가 ${MAX_KEY_LENGTH}자를 넘습니다`,
+        );
     }
     const key = (!spec.unstored && request.key) || null;
     const fingerprint = key ? secrets.digest(JSON.stringify([name, input])) : "";
@@ -62,15 +77,28 @@ export function signedWrite(services: Services, request: WriteRequest, handle: (
         const { fingerprint: firstFingerprint, answerSealed, ...caller } = claimed;
         if (answerSealed !== null) {
             if (firstFingerprint === fingerprint) return secrets.unseal(answerSealed) || undefined;
-            throw refuse(422, "idempotency_key_reused", "This Idempotency-Key was used for a different request", "이 Idempotency-Key는 다른 요청에 이미 쓰였습니다");
+            throw refuse(
+                422,
+                "idempotency_key_reused",
+                "This Idempotency-Key was used for a different request",
+                "이 Idempotency-Key는 다른 요청에 이미 쓰였습니다",
+            );
         }
         enforceAccess(spec.access, caller);
         if (input instanceof Error) throw input;
 
         const result = await handle(Object.assign(command, { caller, actorId: caller.id, sessionId: pass.sessionId }));
         const answer = JSON.stringify(result) as string | undefined;
-        if (spec.access === "operator") logOperatorAction(command, name, { id: (result as { id?: string } | undefined)?.id, ...input });
-        if (key) command.insert(idempotencyKeys, { userId: caller.id, key, fingerprint, answerSealed: secrets.seal(answer ?? ""), expiresAt });
+        if (spec.access === "operator")
+            logOperatorAction(command, name, { id: (result as { id?: string } | undefined)?.id, ...input });
+        if (key)
+            command.insert(idempotencyKeys, {
+                userId: caller.id,
+                key,
+                fingerprint,
+                answerSealed: secrets.seal(answer ?? ""),
+                expiresAt,
+            });
         return answer;
     });
 }

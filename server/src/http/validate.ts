@@ -1,9 +1,10 @@
-import { refuse, Refusal, type Bilingual } from "@unlisted/common";
+import { Refusal, refuse, type Bilingual } from "@unlisted/common";
 import type { z } from "zod";
 
 function describe(issue: z.core.$ZodIssue, name: string): Bilingual {
     if (issue.input === undefined) return { en: `${name} is required`, ko: `${name} 값이 필요합니다` };
-    if (issue.code === "invalid_type") return { en: `${name} must be of type ${issue.expected}`, ko: `${name} 값은 ${issue.expected} 형식이어야 합니다` };
+    if (issue.code === "invalid_type")
+        return { en: `${name} must be of type ${issue.expected}`, ko: `${name} 값은 ${issue.expected} 형식이어야 합니다` };
     return { en: `${name}: ${issue.message}`, ko: `${name} 값이 올바르지 않습니다` };
 }
 

@@ -8,11 +8,17 @@ export function createWebApp(): Router {
     const files = expressStaticGzip(WEB_APP_DIR, {
         index: false,
         serveStatic: {
-            setHeaders: (response, path) => void response.setHeader("Cache-Control", HAS_CONTENT_HASH.test(path) ? "max-age=31536000, immutable" : "no-cache"),
+            setHeaders: (response, path) =>
+                void response.setHeader(
+                    "Cache-Control",
+                    HAS_CONTENT_HASH.test(path) ? "max-age=31536000, immutable" : "no-cache",
+                ),
         },
     });
     // Any path without a dot is one of the app's own screens.
     return Router()
-        .get(/^[^.]*$/, (_request, response) => response.setHeader("Cache-Control", "no-cache").sendFile("index.html", { root: WEB_APP_DIR }))
+        .get(/^[^.]*$/, (_request, response) =>
+            response.setHeader("Cache-Control", "no-cache").sendFile("index.html", { root: WEB_APP_DIR }),
+        )
         .use(files);
 }

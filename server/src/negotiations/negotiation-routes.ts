@@ -10,11 +10,19 @@ import { counterpartyOf, negotiationView, seatsOf } from "./thread-rows";
 import { changeThread, endThread } from "./threads";
 
 /** `change` first alters the block between the caller ($1) and the other party ($2). */
-async function readCounterparty(viewer: Pick<Reading, "sql" | "caller">, threadId: string, change?: string): Promise<Counterparty> {
+async function readCounterparty(
+    viewer: Pick<Reading, "sql" | "caller">,
+    threadId: string,
+    change?: string,
+): Promise<Counterparty> {
     const pair = [viewer.caller.id, counterpartyOf(await findOwnRow(viewer, threadId), viewer.caller.id)];
     if (change) await viewer.sql.rows(change, pair);
-    const tally = (name: string): string => `coalesce((SELECT value FROM tallies WHERE owner = $2::uuid::text AND name = '${name}'), 0) AS ${name}`;
-    return viewer.sql.one(`SELECT ${tally("settled")}, ${tally("defaulted")}, EXISTS (SELECT FROM blocks WHERE user_id = $1 AND blocked_id = $2) AS is_blocked`, pair);
+    const tally = (name: string): string =>
+        `coalesce((SELECT value FROM tallies WHERE owner = $2::uuid::text AND name = '${name}'), 0) AS ${name}`;
+    return viewer.sql.one(
+        `SELECT ${tally("settled")}, ${tally("defaulted")}, EXISTS (SELECT FROM blocks WHERE user_id = $1 AND blocked_id = $2) AS is_blocked`,
+        pair,
+    );
 }
 
 export const negotiationRoutes = {
@@ -35,7 +43,8 @@ export const negotiationRoutes = {
         });
     },
 
-    "POST /orders/:id/negotiations": async (command, { id, ...terms }) => negotiationView(startThread(command, await openOrder(command, id), terms), command.caller.id),
+    "POST /orders/:id/negotiations": async (command, { id, ...terms }) =>
+        negotiationView(startThread(command, await openOrder(command, id), terms), command.caller.id),
 
     async "POST /negotiations/:id/proposals"(command, { id, ...terms }) {
         const { desk, thread } = await openThread(command, "thread", id);
@@ -70,6 +79,8 @@ export const negotiationRoutes = {
     },
 
     "GET /negotiations/:id/counterparty": (reading, { id }) => readCounterparty(reading, id),
-    "PUT /negotiations/:id/block": (command, { id }) => readCounterparty(command, id, "INSERT INTO blocks VALUES ($1, $2) ON CONFLICT DO NOTHING"),
-    "DELETE /negotiations/:id/block": (command, { id }) => readCounterparty(command, id, "DELETE FROM blocks WHERE user_id = $1 AND blocked_id = $2"),
+    "PUT /negotiations/:id/block": (command, { id }) =>
+        readCounterparty(command, id, "INSERT INTO blocks VALUES ($1, $2) ON CONFLICT DO NOTHING"),
+    "DELETE /negotiations/:id/block": (command, { id }) =>
+        readCounterparty(command, id, "DELETE FROM blocks WHERE user_id = $1 AND blocked_id = $2"),
 } satisfies Partial<Handlers>;

@@ -6,7 +6,10 @@ const market = useMarket();
 test("a counter replaces the pending proposal, whose terms can no longer be accepted", async () => {
     const { seller, buyer, thread } = await market.trade("thread");
     const counter = await seller.call("POST /negotiations/:id/proposals", { id: thread.id, price: 19_500, quantity: 10 });
-    expect(await buyer.messages(thread)).toMatchObject([{ proposalStatus: "countered" }, { proposalStatus: "pending", proposalPrice: 19_500 }]);
+    expect(await buyer.messages(thread)).toMatchObject([
+        { proposalStatus: "countered" },
+        { proposalStatus: "pending", proposalPrice: 19_500 },
+    ]);
     expect(await buyer.thread(thread)).toMatchObject({ isMyTurn: true, lastProposalId: counter.id, unread: { [buyer.id]: 1 } });
     await expect(seller.accept(thread)).rejects.toThrow("409");
     expect(await seller.attempt("POST /proposals/:id/accept", { id: counter.id })).toMatchObject({ status: 403 });
@@ -17,11 +20,19 @@ test("accepting makes one contract, fills the order and closes rival threads wit
     const rival = await market.investor();
     const rivals = await rival.propose(order, 10, 18_000);
     const contract = await seller.accept(thread);
-    expect(contract).toMatchObject({ amount: 200_000, buyerId: buyer.id, sellerName: "김민수", state: "awaiting_confirmation" });
+    expect(contract).toMatchObject({
+        amount: 200_000,
+        buyerId: buyer.id,
+        sellerName: "김민수",
+        state: "awaiting_confirmation",
+    });
     await expect(seller.accept(thread)).rejects.toThrow("409");
     expect(await seller.order(order)).toMatchObject({ status: "filled", remaining: 0 });
     expect(await seller.holding(order)).toMatchObject({ reserved: 10 });
-    expect((await rival.messages(rivals)).map(({ proposalStatus, code, params }) => [proposalStatus, code, params])).toEqual([["declined", null, null], [null, "order_filled", {}]]);
+    expect((await rival.messages(rivals)).map(({ proposalStatus, code, params }) => [proposalStatus, code, params])).toEqual([
+        ["declined", null, null],
+        [null, "order_filled", {}],
+    ]);
     await market.passDeadline(contract);
     expect(await rival.thread(rivals)).toMatchObject({ state: "closed" });
     expect(await buyer.thread(thread)).toMatchObject({ state: "agreed", contractState: "failed", takesText: false });
@@ -33,9 +44,14 @@ test("one open thread per order and person, never on one's own order, and a new 
     await expect(buyer.propose(order)).rejects.toThrow("409");
     expect(await buyer.call("POST /negotiations/:id/end", { id: thread.id })).toMatchObject({ state: "withdrawn" });
     expect(await seller.order(order)).toMatchObject({ status: "open", version: 1 });
-    expect(await buyer.attempt("POST /negotiations/:id/proposals", { id: thread.id, price: 100, quantity: 1 })).toMatchObject({ status: 409 });
+    expect(await buyer.attempt("POST /negotiations/:id/proposals", { id: thread.id, price: 100, quantity: 1 })).toMatchObject({
+        status: 409,
+    });
     const next = await buyer.propose(order);
-    expect(await seller.call("POST /negotiations/:id/end", { id: next.id })).toMatchObject({ state: "declined", pendingProposal: null });
+    expect(await seller.call("POST /negotiations/:id/end", { id: next.id })).toMatchObject({
+        state: "declined",
+        pendingProposal: null,
+    });
 });
 
 test.each([
@@ -46,7 +62,10 @@ test.each([
     const id = scene.thread.lastProposalId;
     expect(await scene[wrong].attempt(`POST /proposals/:id/${action}`, { id })).toMatchObject({ status: 403 });
     expect(await scene[right].call(`POST /proposals/:id/${action}`, { id })).toMatchObject({ proposalStatus: "declined" });
-    expect(await scene.buyer.thread(scene.thread)).toMatchObject({ state: "open", lastMessage: { kind: "system", code, text: null } });
+    expect(await scene.buyer.thread(scene.thread)).toMatchObject({
+        state: "open",
+        lastMessage: { kind: "system", code, text: null },
+    });
 });
 
 test("a refused first proposal opens no thread", async () => {
@@ -63,8 +82,14 @@ test("the tail of an order can trade, and proposals that no longer fit are decli
     const rival = await market.investor();
     const rivals = await rival.propose(order, 30);
     const first = await seller.accept(thread);
-    expect(await rival.thread(rivals)).toMatchObject({ state: "open", pendingProposal: null, lastMessage: { code: "proposal_out_of_bounds" } });
-    expect(await rival.call("POST /negotiations/:id/proposals", { id: rivals.id, price: 20_000, quantity: 20 })).toMatchObject({ proposalStatus: "pending" });
+    expect(await rival.thread(rivals)).toMatchObject({
+        state: "open",
+        pendingProposal: null,
+        lastMessage: { code: "proposal_out_of_bounds" },
+    });
+    expect(await rival.call("POST /negotiations/:id/proposals", { id: rivals.id, price: 20_000, quantity: 20 })).toMatchObject({
+        proposalStatus: "pending",
+    });
     await market.passDeadline(first);
     expect(await rival.thread(rivals)).toMatchObject({ pendingProposal: null, order: { remaining: 100 } });
 });
@@ -84,7 +109,12 @@ test("on a buy order the seller's shares are reserved at accept, and a shortage 
 });
 
 test("a blocked person cannot open new threads until the block is lifted", async () => {
-    const { seller, buyer, order, thread: { id } } = await market.trade("thread");
+    const {
+        seller,
+        buyer,
+        order,
+        thread: { id },
+    } = await market.trade("thread");
     expect(await seller.call("PUT /negotiations/:id/block", { id })).toEqual({ settled: 0, defaulted: 0, isBlocked: true });
     await seller.call("POST /negotiations/:id/end", { id });
     await expect(buyer.propose(order)).rejects.toThrow("403");
@@ -93,13 +123,24 @@ test("a blocked person cannot open new threads until the block is lifted", async
 });
 
 test("an operator reads a thread only once it is reported, and that is logged", async () => {
-    const { operator, seller, buyer, thread: { id } } = await market.trade("thread");
+    const {
+        operator,
+        seller,
+        buyer,
+        thread: { id },
+    } = await market.trade("thread");
     expect(await operator.attempt("POST /admin/negotiations/:id/transcript", { id })).toMatchObject({ status: 404 });
     const report = await buyer.call("POST /negotiations/:id/reports", { id, reason: "Asks me to pay directly" });
     expect(await seller.list("GET /negotiations/:id/reports", { id })).toEqual([]);
     expect((await operator.call("GET /admin/queue")).counts.problems).toBe(1);
-    expect(await operator.call("POST /admin/negotiations/:id/transcript", { id })).toMatchObject({ items: [{ seq: 1 }], names: { [buyer.id]: "이서연" } });
-    expect((await operator.call("GET /admin/audit-log")).items[0]).toMatchObject({ action: "POST /admin/negotiations/:id/transcript", input: { id } });
+    expect(await operator.call("POST /admin/negotiations/:id/transcript", { id })).toMatchObject({
+        items: [{ seq: 1 }],
+        names: { [buyer.id]: "이서연" },
+    });
+    expect((await operator.call("GET /admin/audit-log")).items[0]).toMatchObject({
+        action: "POST /admin/negotiations/:id/transcript",
+        input: { id },
+    });
     await operator.call("POST /admin/reports/:id/resolve", { id: report.id, reason: "Warned" });
     expect(await buyer.list("GET /negotiations/:id/reports", { id })).toMatchObject([{ resolution: "Warned" }]);
     expect(await operator.list("GET /admin/reports", { state: "open" })).toEqual([]);

@@ -7,8 +7,8 @@ import { availableShares } from "../holdings/holdings";
 import type { SignedCommand } from "../http/handlers";
 import { queuePush } from "../notifications/outbox";
 import { enforceLive, enforceTradable, followThreads } from "../orders/orders";
-import { counterpartyOf, seatsOf, type Thread } from "./thread-rows";
 import { threadEnded } from "./thread-refusals";
+import { counterpartyOf, seatsOf, type Thread } from "./thread-rows";
 import { addMessage, changeThread, closeProposal, negotiations, openThreadsOn } from "./threads";
 
 export function propose(command: SignedCommand, desk: Desk, thread: Thread, terms: Terms): Message {
@@ -17,10 +17,23 @@ export function propose(command: SignedCommand, desk: Desk, thread: Thread, term
     if (row.state !== "open") throw threadEnded(row.state);
     enforceTradable(command, desk);
     const sellsUnreserved = desk.order.side === "buy" && senderId === row.initiatorId;
-    enforce(checkProposal(terms, desk.order, desk.company.tickSize, sellsUnreserved ? availableShares(desk.holdingOf(senderId)) : undefined));
+    enforce(
+        checkProposal(
+            terms,
+            desk.order,
+            desk.company.tickSize,
+            sellsUnreserved ? availableShares(desk.holdingOf(senderId)) : undefined,
+        ),
+    );
 
     closeProposal(command, thread, "countered");
-    const proposal = addMessage(command, thread, { kind: "proposal", senderId, proposalPrice: terms.price, proposalQty: terms.quantity, proposalStatus: "pending" });
+    const proposal = addMessage(command, thread, {
+        kind: "proposal",
+        senderId,
+        proposalPrice: terms.price,
+        proposalQty: terms.quantity,
+        proposalStatus: "pending",
+    });
     const receiverId = counterpartyOf(row, senderId);
     const unread = `${seatsOf(row, senderId).theirs}Unread` as const;
     thread.pending = proposal;
@@ -32,10 +45,22 @@ export function propose(command: SignedCommand, desk: Desk, thread: Thread, term
 export function startThread(command: SignedCommand, desk: Desk, terms: Terms): Thread {
     const { caller, now } = command;
     const { order } = desk;
-    if (order.userId === caller.id) throw refuse(422, "own_order", "You cannot negotiate on your own order", "내 주문에는 제안할 수 없습니다");
-    if (desk.isCallerBlocked) throw refuse(403, "not_accepting", "This order's owner is not taking proposals from you", "이 주문에는 제안할 수 없습니다");
+    if (order.userId === caller.id)
+        throw refuse(422, "own_order", "You cannot negotiate on your own order", "내 주문에는 제안할 수 없습니다");
+    if (desk.isCallerBlocked)
+        throw refuse(
+            403,
+            "not_accepting",
+            "This order's owner is not taking proposals from you",
+            "이 주문에는 제안할 수 없습니다",
+        );
     if (openThreadsOn(desk).some(({ row }) => row.initiatorId === caller.id)) {
-        throw refuse(409, "already_negotiating", "You are already negotiating on this order. Go on in Talk", "이미 협상 중인 주문입니다. 대화에서 이어 가세요");
+        throw refuse(
+            409,
+            "already_negotiating",
+            "You are already negotiating on this order. Go on in Talk",
+            "이미 협상 중인 주문입니다. 대화에서 이어 가세요",
+        );
     }
     const row = command.insert(negotiations, {
         id: newId(),
@@ -44,7 +69,15 @@ export function startThread(command: SignedCommand, desk: Desk, terms: Terms): T
         initiatorId: caller.id,
         ownerId: order.userId,
         initiatorInitials: initialsOf(caller),
-        ...{ state: "open", closeReason: null, takesText: true, turnOf: [], contractId: null, contractState: null, lastProposalId: null },
+        ...{
+            state: "open",
+            closeReason: null,
+            takesText: true,
+            turnOf: [],
+            contractId: null,
+            contractState: null,
+            lastProposalId: null,
+        },
         ...{ lastSeq: 0, initiatorReadSeq: 0, ownerReadSeq: 0, initiatorUnread: 0, ownerUnread: 0 },
         lastMessageAt: now,
         createdAt: now,
@@ -59,13 +92,29 @@ export function startThread(command: SignedCommand, desk: Desk, terms: Terms): T
 }
 
 /** The named proposal, rechecked under lock, so that terms which have been replaced cannot be acted on. */
-export async function openProposal(command: SignedCommand, id: string, actor: "sender" | "receiver"): Promise<{ desk: Desk; thread: Thread; proposal: Message }> {
+export async function openProposal(
+    command: SignedCommand,
+    id: string,
+    actor: "sender" | "receiver",
+): Promise<{ desk: Desk; thread: Thread; proposal: Message }> {
     const { desk, thread } = await openThread(command, "proposal", id);
     const proposal = thread.pending;
     if (proposal?.id !== id) throw refuse(409, "proposal_closed", "This proposal is no longer open", "이미 종료된 제안입니다");
     const isMine = proposal.senderId === command.caller.id;
-    if (actor === "receiver" && isMine) throw refuse(403, "own_proposal", "Only the other party can answer your proposal", "내 제안에는 상대방만 답할 수 있습니다");
-    if (actor === "sender" && !isMine) throw refuse(403, "not_your_proposal", "Only its sender can retract a proposal", "제안은 보낸 사람만 철회할 수 있습니다");
+    if (actor === "receiver" && isMine)
+        throw refuse(
+            403,
+            "own_proposal",
+            "Only the other party can answer your proposal",
+            "내 제안에는 상대방만 답할 수 있습니다",
+        );
+    if (actor === "sender" && !isMine)
+        throw refuse(
+            403,
+            "not_your_proposal",
+            "Only its sender can retract a proposal",
+            "제안은 보낸 사람만 철회할 수 있습니다",
+        );
     enforceLive(command, desk);
     return { desk, thread, proposal };
 }

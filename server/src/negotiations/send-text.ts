@@ -1,4 +1,4 @@
-import { refuse, Refusal, type Instant, type Message } from "@unlisted/common";
+import { Refusal, refuse, type Instant, type Message } from "@unlisted/common";
 import pg from "pg";
 import { resyncIfInDoubt } from "../database/command";
 import { grouped } from "../database/grouped";
@@ -58,22 +58,49 @@ const STORE_TEXTS = `
 
 async function store(services: Services, drafts: (Draft & { id: string })[]): Promise<Outcome[]> {
     try {
-        return await services.database.withConnection(sql => sql.commit<Outcome>(STORE_TEXTS, [JSON.stringify(drafts), services.now()]));
+        return await services.database.withConnection(sql =>
+            sql.commit<Outcome>(STORE_TEXTS, [JSON.stringify(drafts), services.now()]),
+        );
     } catch (error) {
         // Another process stored the same message meanwhile; the next try sees it as a repeat.
-        if (error instanceof pg.DatabaseError && error.constraint === "one_message_per_client_id") return store(services, drafts);
+        if (error instanceof pg.DatabaseError && error.constraint === "one_message_per_client_id")
+            return store(services, drafts);
         return resyncIfInDoubt(services, error);
     }
 }
 
-function toMessage({ id, negotiationId, senderId, clientId, text }: Draft & { id: string }, seq: number, sentAt: Instant): Message {
-    return { id, negotiationId, seq, senderId, clientId, kind: "text", text, proposalPrice: null, proposalQty: null, proposalStatus: null, code: null, params: null, sentAt };
+function toMessage(
+    { id, negotiationId, senderId, clientId, text }: Draft & { id: string },
+    seq: number,
+    sentAt: Instant,
+): Message {
+    return {
+        id,
+        negotiationId,
+        seq,
+        senderId,
+        clientId,
+        kind: "text",
+        text,
+        proposalPrice: null,
+        proposalQty: null,
+        proposalStatus: null,
+        code: null,
+        params: null,
+        sentAt,
+    };
 }
 
 function asRepeat(draft: Draft, first: Message): Message | Refusal {
     return first.negotiationId === draft.negotiationId
         ? first
-        : refuse(422, "client_id_reused", "This clientId was used in another thread", "이 clientId는 다른 대화에서 이미 쓰였습니다", "clientId");
+        : refuse(
+              422,
+              "client_id_reused",
+              "This clientId was used in another thread",
+              "이 clientId는 다른 대화에서 이미 쓰였습니다",
+              "clientId",
+          );
 }
 
 /** Stores texts in groups, one statement for whatever is waiting. Answers the earlier message when a draft is a repeat. */

@@ -19,41 +19,70 @@ function toThread({ order, lastMessage, pending, ...row }: Joined): Thread {
     return { row, order, lastMessage, pending };
 }
 
-export async function findOwnRow({ sql, caller }: Viewer, id: string, lock: "FOR NO KEY UPDATE" | "" = ""): Promise<NegotiationRow> {
-    return found(await sql.row<NegotiationRow>(`SELECT * FROM negotiations WHERE id = $1 AND $2 IN (initiator_id, owner_id) ${lock}`, [id, caller.id]));
+export async function findOwnRow(
+    { sql, caller }: Viewer,
+    id: string,
+    lock: "FOR NO KEY UPDATE" | "" = "",
+): Promise<NegotiationRow> {
+    return found(
+        await sql.row<NegotiationRow>(`SELECT * FROM negotiations WHERE id = $1 AND $2 IN (initiator_id, owner_id) ${lock}`, [
+            id,
+            caller.id,
+        ]),
+    );
 }
 
 export async function findOwnThread({ sql, caller }: Viewer, id: string): Promise<Thread> {
-    return toThread(found(await sql.row<Joined>(`SELECT ${THREAD} FROM negotiations n WHERE id = $1 AND $2 IN (initiator_id, owner_id)`, [id, caller.id])));
+    return toThread(
+        found(
+            await sql.row<Joined>(`SELECT ${THREAD} FROM negotiations n WHERE id = $1 AND $2 IN (initiator_id, owner_id)`, [
+                id,
+                caller.id,
+            ]),
+        ),
+    );
 }
 
 /**
  * A new message moves its thread to the top, where a reader on a later page would miss it.
  * So the cursor also holds the first page's moment, and later pages sort threads as they stood then.
  */
-export async function listThreads({ sql, caller }: Viewer, { phase, orderId, cursor, limit }: RouteValues<"GET /negotiations">): Promise<Page<Negotiation>> {
+export async function listThreads(
+    { sql, caller }: Viewer,
+    { phase, orderId, cursor, limit }: RouteValues<"GET /negotiations">,
+): Promise<Page<Negotiation>> {
     const [asOf, place] = cursor === undefined ? [] : (readCursor(cursor, ["timestamptz", "text"]) as string[]);
     const timeThen = "(SELECT sent_at FROM messages WHERE negotiation_id = n.id AND sent_at <= $3 ORDER BY seq DESC LIMIT 1)";
     const parts = ["initiator_id", "owner_id"].flatMap(seat => {
         const mine = `FROM negotiations n WHERE ${seat} = $1 AND takes_text = is_active AND last_message_at`;
-        return [`SELECT *, last_message_at AS sort_at ${mine} <= $3`, ...(asOf ? [`SELECT *, ${timeThen} AS sort_at ${mine} > $3`] : [])];
+        return [
+            `SELECT *, last_message_at AS sort_at ${mine} <= $3`,
+            ...(asOf ? [`SELECT *, ${timeThen} AS sort_at ${mine} > $3`] : []),
+        ];
     });
-    const page = await readPage<Joined & { sortAt: Instant }>(sql, { cursor: place, limit }, {
-        select: (rest, sorting) => `SELECT ${THREAD} FROM (
+    const page = await readPage<Joined & { sortAt: Instant }>(
+        sql,
+        { cursor: place, limit },
+        {
+            select: (rest, sorting) => `SELECT ${THREAD} FROM (
             SELECT n.* FROM unnest($2::boolean[]) is_active,
                 LATERAL (${parts.map(part => `(SELECT * FROM (${part}) part WHERE true ${rest})`).join(" UNION ALL ")}) n ${sorting}) n`,
-        values: [caller.id, phase ? [phase === "active"] : [true, false], asOf ?? "infinity"],
-        filters: { "order_id = ?": orderId },
-        order: { keys: { sort_at: "timestamptz", id: "uuid" }, direction: "DESC", of: row => [row.sortAt, row.id] },
-    });
+            values: [caller.id, phase ? [phase === "active"] : [true, false], asOf ?? "infinity"],
+            filters: { "order_id = ?": orderId },
+            order: { keys: { sort_at: "timestamptz", id: "uuid" }, direction: "DESC", of: row => [row.sortAt, row.id] },
+        },
+    );
     return {
-        items: page.items.map(row => negotiationView({ row, order: row.order, lastMessage: row.lastMessage, pending: row.pending }, caller.id)),
+        items: page.items.map(row =>
+            negotiationView({ row, order: row.order, lastMessage: row.lastMessage, pending: row.pending }, caller.id),
+        ),
         next: page.next && writeCursor([asOf ?? page.items[0]!.sortAt, page.next]),
     };
 }
 
 export async function countUnread({ sql, caller }: Viewer): Promise<number> {
-    const inSeat = (seat: string): string => `(SELECT coalesce(sum(${seat}_unread), 0) FROM negotiations WHERE ${seat}_id = $1 AND ${seat}_unread > 0)`;
+    const inSeat = (seat: string): string =>
+        `(SELECT coalesce(sum(${seat}_unread), 0) FROM negotiations WHERE ${seat}_id = $1 AND ${seat}_unread > 0)`;
     return (await sql.one<{ count: number }>(`SELECT ${inSeat("initiator")} + ${inSeat("owner")} AS count`, [caller.id])).count;
 }
 
@@ -64,13 +93,20 @@ interface MessageRange {
 }
 
 /** `next` is the seq to pass again as `after`, if that was given, and otherwise as `before`. */
-export async function listMessages(sql: Sql, thread: Pick<NegotiationRow, "id" | "lastSeq">, { after, before = Infinity, limit }: MessageRange): Promise<Page<Message>> {
+export async function listMessages(
+    sql: Sql,
+    thread: Pick<NegotiationRow, "id" | "lastSeq">,
+    { after, before = Infinity, limit }: MessageRange,
+): Promise<Page<Message>> {
     // seq has no gaps, so a page is a range.
     const end = Math.min(thread.lastSeq, before - 1);
     const from = after === undefined ? Math.max(1, end - limit + 1) : after + 1;
     const to = Math.min(end, from + limit - 1);
     if (from > to) return { items: [], next: null };
-    const items = await sql.rows<Message>("SELECT * FROM messages WHERE negotiation_id = $1 AND seq BETWEEN $2 AND $3 ORDER BY seq", [thread.id, from, to]);
+    const items = await sql.rows<Message>(
+        "SELECT * FROM messages WHERE negotiation_id = $1 AND seq BETWEEN $2 AND $3 ORDER BY seq",
+        [thread.id, from, to],
+    );
     if (after === undefined) return { items, next: from > 1 ? String(from) : null };
     return { items, next: to < end ? String(to) : null };
 }

@@ -1,7 +1,21 @@
 import { oppositeSide, type Message, type Negotiation } from "@unlisted/common";
 import type { OrderRow } from "../orders/orders";
 
-type Shared = "id" | "orderId" | "companyId" | "initiatorId" | "ownerId" | "state" | "closeReason" | "takesText" | "contractId" | "contractState" | "lastProposalId" | "lastMessageAt" | "createdAt" | "revision";
+type Shared =
+    | "id"
+    | "orderId"
+    | "companyId"
+    | "initiatorId"
+    | "ownerId"
+    | "state"
+    | "closeReason"
+    | "takesText"
+    | "contractId"
+    | "contractState"
+    | "lastProposalId"
+    | "lastMessageAt"
+    | "createdAt"
+    | "revision";
 export type Seat = "initiator" | "owner";
 
 export interface NegotiationRow extends Pick<Negotiation, Shared>, Record<`${Seat}${"ReadSeq" | "Unread"}`, number> {

@@ -8,12 +8,33 @@ import { tell } from "../realtime/notices";
 import { negotiationView, type NegotiationRow, type Thread } from "./thread-rows";
 
 export const negotiations = changeable<NegotiationRow>("negotiations", [
-    "state", "closeReason", "takesText", "turnOf", "contractId", "contractState", "lastProposalId", "lastSeq", "lastMessageAt",
-    "initiatorReadSeq", "ownerReadSeq", "initiatorUnread", "ownerUnread", "revision",
+    "state",
+    "closeReason",
+    "takesText",
+    "turnOf",
+    "contractId",
+    "contractState",
+    "lastProposalId",
+    "lastSeq",
+    "lastMessageAt",
+    "initiatorReadSeq",
+    "ownerReadSeq",
+    "initiatorUnread",
+    "ownerUnread",
+    "revision",
 ]);
 const messages = changeable<Message>("messages", ["proposalStatus"]);
 
-const BLANK_MESSAGE = { senderId: null, clientId: null, text: null, proposalPrice: null, proposalQty: null, proposalStatus: null, code: null, params: null };
+const BLANK_MESSAGE = {
+    senderId: null,
+    clientId: null,
+    text: null,
+    proposalPrice: null,
+    proposalQty: null,
+    proposalStatus: null,
+    code: null,
+    params: null,
+};
 
 function partiesOf({ row }: Thread): string[] {
     return [row.initiatorId, row.ownerId];
@@ -25,14 +46,23 @@ export function openThreadsOn(desk: Desk): Thread[] {
 
 export function changeThread(command: Command, thread: Thread, changes: Partial<NegotiationRow>): void {
     command.update(negotiations, thread.row, changes);
-    command.announce(thread, () => partiesOf(thread).map(userId => tell([userId], "negotiation.updated", negotiationView(thread, userId))));
+    command.announce(thread, () =>
+        partiesOf(thread).map(userId => tell([userId], "negotiation.updated", negotiationView(thread, userId))),
+    );
 }
 
 export function addMessage(command: Command, thread: Thread, content: Pick<Message, "kind"> & Partial<Message>): Message {
     const { id: negotiationId, lastSeq, lastMessageAt } = thread.row;
     // Processes' clocks differ a little, and a thread's times must not run backwards.
     const sentAt = command.now > lastMessageAt ? command.now : lastMessageAt;
-    const message = command.insert(messages, { id: newId(), negotiationId, seq: lastSeq + 1, ...BLANK_MESSAGE, ...content, sentAt });
+    const message = command.insert(messages, {
+        id: newId(),
+        negotiationId,
+        seq: lastSeq + 1,
+        ...BLANK_MESSAGE,
+        ...content,
+        sentAt,
+    });
     command.announce(message, () => [tell(partiesOf(thread), "message.new", message)]);
     thread.lastMessage = message;
     changeThread(command, thread, { lastSeq: message.seq, lastMessageAt: sentAt });
@@ -44,7 +74,12 @@ export function addSystemLine(command: Command, thread: Thread, code: SystemCode
 }
 
 /** Closes the pending proposal, if there is one. */
-export function closeProposal(command: Command, thread: Thread, proposalStatus: "accepted" | "countered" | "declined", code?: SystemCode): void {
+export function closeProposal(
+    command: Command,
+    thread: Thread,
+    proposalStatus: "accepted" | "countered" | "declined",
+    code?: SystemCode,
+): void {
     const proposal = thread.pending;
     if (!proposal) return;
     command.update(messages, proposal, { proposalStatus });
@@ -62,7 +97,8 @@ export function endThread(command: Command, thread: Thread, closeReason: CloseRe
     closeProposal(command, thread, "declined");
     changeThread(command, thread, { state: closeReason ? "closed" : byParty, closeReason, takesText: false });
     const toldOtherwise = closeReason === "order_expired" || closeReason === "order_filled" ? thread.row.ownerId : null;
-    for (const userId of partiesOf(thread)) if (userId !== toldOtherwise) queuePush(command, userId, "negotiation_ended", thread.row.id);
+    for (const userId of partiesOf(thread))
+        if (userId !== toldOtherwise) queuePush(command, userId, "negotiation_ended", thread.row.id);
 }
 
 /** Shows the open threads their order's new terms, and declines the proposals that no longer fit. */

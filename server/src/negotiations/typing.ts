@@ -9,7 +9,9 @@ export function createTypingRelay(services: Services): (userId: string, negotiat
     const counterparties = new LRUCache<string, string>({ max: 10_000 });
     return async (userId, negotiationId) => {
         const key = userId + negotiationId;
-        const other = counterparties.get(key) ?? counterpartyOf(await findOwnRow({ sql: services.database, caller: { id: userId } }, negotiationId), userId);
+        const other =
+            counterparties.get(key) ??
+            counterpartyOf(await findOwnRow({ sql: services.database, caller: { id: userId } }, negotiationId), userId);
         counterparties.set(key, other);
         services.publish([tell([other], "typing", { negotiationId })]);
     };

@@ -39,7 +39,14 @@ function isWanted({ token, kind, mutedTopics }: Due): boolean {
 
 function toMessage({ token, kind, subjectId, language }: Due): ExpoPushMessage {
     const wording = wordingOf(kind);
-    return { to: token!, body: wording[language], data: { path: wording.path(subjectId) }, sound: "default", priority: "high", channelId: "default" };
+    return {
+        to: token!,
+        body: wording[language],
+        data: { path: wording.path(subjectId) },
+        sound: "default",
+        priority: "high",
+        channelId: "default",
+    };
 }
 
 /** Empties the push outbox: sends what is new, and reads the receipts of what was sent. */
@@ -56,7 +63,14 @@ export function createCourier(services: Services): () => Promise<void> {
             if (!result) return [];
             if (error) log.warn({ error }, "a push was refused");
             const ticket = "id" in result ? result.id : null;
-            return [{ id, ticket, keep: ticket !== null || error === "MessageRateExceeded", dead: error === "DeviceNotRegistered" ? token : null }];
+            return [
+                {
+                    id,
+                    ticket,
+                    keep: ticket !== null || error === "MessageRateExceeded",
+                    dead: error === "DeviceNotRegistered" ? token : null,
+                },
+            ];
         });
         await database.rows(
             `WITH outcome AS (SELECT * FROM json_to_recordset($1) AS (id uuid, ticket text, keep boolean, dead text)),
@@ -70,13 +84,18 @@ export function createCourier(services: Services): () => Promise<void> {
 
     async function deliverBatch(): Promise<void> {
         const due = await database.rows<Due>(CLAIM, [services.now()]);
-        await database.rows("DELETE FROM push_outbox WHERE id = ANY($1)", [due.filter(row => !isWanted(row)).map(row => row.id)]);
+        await database.rows("DELETE FROM push_outbox WHERE id = ANY($1)", [
+            due.filter(row => !isWanted(row)).map(row => row.id),
+        ]);
         const unsent = due.filter(row => isWanted(row) && !row.ticket);
         const sent = due.filter(row => isWanted(row) && row.ticket);
         if (unsent.length > 0) await record(unsent, await expo.sendPushNotificationsAsync(unsent.map(toMessage)));
         if (sent.length === 0) return;
         const receipts = await expo.getPushNotificationReceiptsAsync(sent.map(row => row.ticket!));
-        await record(sent, sent.map(row => receipts[row.ticket!]));
+        await record(
+            sent,
+            sent.map(row => receipts[row.ticket!]),
+        );
     }
 
     return async () => {

@@ -10,7 +10,10 @@ export function queuePushesFrom(source: string): string {
 }
 
 const outbox: Table<{ userId: string; kind: PushKind; subjectId: string; at: Instant }> = {
-    statement: rows => queuePushesFrom(`(SELECT DISTINCT * FROM json_to_recordset(${rows}) AS (user_id uuid, kind text, subject_id uuid, at timestamptz)) push`),
+    statement: rows =>
+        queuePushesFrom(
+            `(SELECT DISTINCT * FROM json_to_recordset(${rows}) AS (user_id uuid, kind text, subject_id uuid, at timestamptz)) push`,
+        ),
 };
 
 /** Stored with the write and sent later, so that a push outage never delays a trade. Nobody is told of their own act. */

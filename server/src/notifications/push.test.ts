@@ -14,7 +14,9 @@ const expo = await vi.hoisted(async () => {
         response.json({ data: body.map(({ to }) => (to.includes("dead-ticket") ? dead : { status: "ok", id: to })) });
     });
     app.post("/--/api/v2/push/getReceipts", ({ body }, response) =>
-        response.json({ data: Object.fromEntries(body.ids.map(id => [id, id.includes("dead-receipt") ? dead : { status: "ok" }])) }),
+        response.json({
+            data: Object.fromEntries(body.ids.map(id => [id, id.includes("dead-receipt") ? dead : { status: "ok" }])),
+        }),
     );
     await new Promise(listening => (expo.server = app.listen(0, "127.0.0.1", listening)));
     process.env.EXPO_BASE_URL = `http://127.0.0.1:${expo.server.address().port}`;
@@ -28,7 +30,9 @@ async function register(person, name = person.id) {
     const token = `ExponentPushToken[${name}]`;
     await person.call("PUT /me/push-token", { token });
     return async () => {
-        await expect.poll(() => market.sql("SELECT FROM push_outbox WHERE due_at <= $1 OR ticket IS NULL", [market.services.now()])).toEqual([]);
+        await expect
+            .poll(() => market.sql("SELECT FROM push_outbox WHERE due_at <= $1 OR ticket IS NULL", [market.services.now()]))
+            .toEqual([]);
         return expo.pushes.filter(push => push.to === token).map(push => `${push.body} ${push.data.path}`);
     };
 }
@@ -38,7 +42,10 @@ test("pushes open the right screen, carry no terms or text, and obey language an
     const received = await register(seller);
     const [thread, device] = [await buyer.propose(order), await buyer.connect()];
     await device.say(thread.id, "a secret");
-    expect(await received()).toEqual([`You have a new proposal /talk/${thread.id}`, `You have a new message /talk/${thread.id}`]);
+    expect(await received()).toEqual([
+        `You have a new proposal /talk/${thread.id}`,
+        `You have a new message /talk/${thread.id}`,
+    ]);
     await seller.call("PATCH /me", { language: "ko", mutedTopics: ["messages"] });
     await device.say(thread.id, "muted");
     await buyer.call("POST /negotiations/:id/end", { id: thread.id });
@@ -49,7 +56,11 @@ test("a deadline gets one reminder, and an order's owner is told of its expiry",
     const { seller, order, id } = await market.trade("awaiting_confirmation", { expiresAt: market.day(2) });
     const received = await register(seller);
     for (const wait of [22 * HOUR_MS, HOUR_MS, 2 * HOUR_MS, 2 * DAY_MS]) await market.pass(wait);
-    expect(await received()).toEqual([`A contract's deadline is near /contracts/${id}`, `There is news on your contract /contracts/${id}`, `Your order has expired /orders/${order.id}`]);
+    expect(await received()).toEqual([
+        `A contract's deadline is near /contracts/${id}`,
+        `There is news on your contract /contracts/${id}`,
+        `Your order has expired /orders/${order.id}`,
+    ]);
 });
 
 test("an outage stops no trade, and its pushes go out afterwards", async () => {

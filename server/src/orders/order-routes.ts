@@ -12,7 +12,11 @@ const BOOK_HALVES = { sell: "book_rank(side, price) < 0", buy: "book_rank(side, 
 const newestFirst = byTime<Order>("created_at", "createdAt");
 
 export function listOrders({ sql, caller }: Reading, { phase, ...request }: RouteValues<"GET /orders">): Promise<Page<Order>> {
-    return readPage(sql, request, { select: `${ORDERS} WHERE user_id = $1 AND ${phase ? PHASES[phase] : "true"}`, values: [caller.id], order: newestFirst });
+    return readPage(sql, request, {
+        select: `${ORDERS} WHERE user_id = $1 AND ${phase ? PHASES[phase] : "true"}`,
+        values: [caller.id],
+        order: newestFirst,
+    });
 }
 
 async function readOwnOrder({ sql, caller }: Reading, { id }: { id: string }): Promise<Order> {
@@ -41,7 +45,11 @@ export const orderRoutes = {
                 of: row => [row.rank, row.createdAt, row.id],
             },
         });
-        return ofKnownCompany(sql, id, mapPage(page, ({ rank: _rank, createdAt: _createdAt, ...row }) => row));
+        return ofKnownCompany(
+            sql,
+            id,
+            mapPage(page, ({ rank: _rank, createdAt: _createdAt, ...row }) => row),
+        );
     },
 
     "GET /admin/companies/:id/orders": ({ sql }, { id, ...request }) =>

@@ -29,16 +29,27 @@ test("a sell order reserves its shares", async () => {
     const { seller, company } = await market.trade("order", { quantity: 60 });
     const second = market.terms(company, { quantity: 50 });
     expect(await seller.attempt("POST /orders", second)).toMatchObject({ status: 422, detail: "Only 40 shares are available" });
-    expect(await seller.attempt("POST /orders", second, { "accept-language": "ko-KR" })).toMatchObject({ detail: "매도 가능 수량은 40주입니다" });
+    expect(await seller.attempt("POST /orders", second, { "accept-language": "ko-KR" })).toMatchObject({
+        detail: "매도 가능 수량은 40주입니다",
+    });
     expect(await seller.holding(company)).toMatchObject({ quantity: 100, reserved: 60 });
 });
 
 test("a stale version is refused, but a stranger's thread does not make one stale", async () => {
     const { seller, buyer, order, thread } = await market.trade("thread");
     expect(await seller.order(order)).toMatchObject({ status: "negotiating", version: 1 });
-    expect(await seller.call("PATCH /orders/:id", { id: order.id, version: 1, price: 21_000 })).toMatchObject({ version: 2, price: 21_000 });
-    expect(await seller.attempt("PATCH /orders/:id", { id: order.id, version: 1, price: 22_000 })).toMatchObject({ status: 409, detail: "Order changed, reload" });
-    expect(await buyer.messages(thread)).toMatchObject([{ proposalStatus: "pending" }, { code: "order_modified", params: { price: 21_000 } }]);
+    expect(await seller.call("PATCH /orders/:id", { id: order.id, version: 1, price: 21_000 })).toMatchObject({
+        version: 2,
+        price: 21_000,
+    });
+    expect(await seller.attempt("PATCH /orders/:id", { id: order.id, version: 1, price: 22_000 })).toMatchObject({
+        status: 409,
+        detail: "Order changed, reload",
+    });
+    expect(await buyer.messages(thread)).toMatchObject([
+        { proposalStatus: "pending" },
+        { code: "order_modified", params: { price: 21_000 } },
+    ]);
 });
 
 test("modifying moves remaining and the reservation by the difference, above what is committed", async () => {
@@ -56,16 +67,26 @@ test("a new tick size applies only to prices entered afterwards", async () => {
     const { operator, seller, company, order, thread } = await market.trade("thread", { price: 20_100 });
     await operator.call("PATCH /admin/companies/:id", { id: company.id, tickSize: 500 });
     await seller.call("PATCH /orders/:id", { id: order.id, version: 1, price: 20_100, note: "still here" });
-    expect(await seller.attempt("POST /negotiations/:id/proposals", { id: thread.id, price: 20_100, quantity: 10 })).toMatchObject({ code: "off_tick" });
+    expect(
+        await seller.attempt("POST /negotiations/:id/proposals", { id: thread.id, price: 20_100, quantity: 10 }),
+    ).toMatchObject({ code: "off_tick" });
     expect(await seller.accept(thread)).toMatchObject({ price: 20_100 });
 });
 
 test("cancelling releases only what remains, closes open threads and leaves contracts running", async () => {
     const { seller, buyer, order, contract } = await market.trade("awaiting_confirmation", { quantity: 60, lot: 20 });
     const second = await buyer.propose(order, 5);
-    expect(await seller.call("POST /orders/:id/cancel", { id: order.id })).toMatchObject({ status: "cancelled", remaining: 40, version: 3 });
+    expect(await seller.call("POST /orders/:id/cancel", { id: order.id })).toMatchObject({
+        status: "cancelled",
+        remaining: 40,
+        version: 3,
+    });
     expect(await seller.holding(order)).toMatchObject({ reserved: 20 });
-    expect(await buyer.thread(second)).toMatchObject({ state: "closed", closeReason: "order_cancelled", pendingProposal: null });
+    expect(await buyer.thread(second)).toMatchObject({
+        state: "closed",
+        closeReason: "order_cancelled",
+        pendingProposal: null,
+    });
     expect(await buyer.contract(contract)).toMatchObject({ state: "awaiting_confirmation" });
     await market.passDeadline(contract);
     expect(await seller.order(order)).toMatchObject({ status: "cancelled", remaining: 60 });
@@ -83,7 +104,11 @@ test("an order lasts through 23:59:59 in Seoul, and is refused after it even bef
     expect(await seller.order(order)).toMatchObject({ status: "expired", remaining: 10, version: 2 });
     expect(await seller.holding(order)).toMatchObject({ reserved: 0 });
     expect(await buyer.thread(thread)).toMatchObject({ state: "closed" });
-    expect((await seller.list("GET /orders/:id/history", { id: order.id })).map(event => event.status)).toEqual(["expired", "negotiating", "open"]);
+    expect((await seller.list("GET /orders/:id/history", { id: order.id })).map(event => event.status)).toEqual([
+        "expired",
+        "negotiating",
+        "open",
+    ]);
 });
 
 test("a filled order whose contract fails after its expiry becomes expired", async () => {
@@ -94,9 +119,15 @@ test("a filled order whose contract fails after its expiry becomes expired", asy
 });
 
 test("suspension stops new trading, and lets talk, declining and contracts go on", async () => {
-    const { operator, seller, buyer, company, order, id } = await market.trade("awaiting_confirmation", { quantity: 60, lot: 20 });
+    const { operator, seller, buyer, company, order, id } = await market.trade("awaiting_confirmation", {
+        quantity: 60,
+        lot: 20,
+    });
     const thread = await buyer.propose(order, 5);
-    expect(await operator.call("POST /admin/companies/:id/suspend", { id: company.id })).toMatchObject({ status: "suspended", bestAsk: null });
+    expect(await operator.call("POST /admin/companies/:id/suspend", { id: company.id })).toMatchObject({
+        status: "suspended",
+        bestAsk: null,
+    });
     expect(await buyer.list("GET /companies/:id/book", { id: company.id })).toMatchObject([{ status: "suspended" }]);
     expect(await seller.holding(company)).toMatchObject({ reserved: 60 });
     for (const [route, input] of [
@@ -127,19 +158,39 @@ test("an order's own suspension outlasts its company's, and it still expires", a
 test("the book runs sells rising, then buys falling, and names nobody", async () => {
     const { seller, buyer, company } = await market.trade("company");
     const placed = [];
-    for (const [side, price] of [["buy", 100], ["sell", 400], ["sell", 300], ["buy", 200], ["sell", 300]]) {
+    for (const [side, price] of [
+        ["buy", 100],
+        ["sell", 400],
+        ["sell", 300],
+        ["buy", 200],
+        ["sell", 300],
+    ]) {
         placed.push((await (side === "buy" ? buyer : seller).call("POST /orders", market.terms(company, { side, price }))).id);
     }
     const book = await buyer.list("GET /companies/:id/book", { id: company.id, limit: 2 });
     expect(book.map(row => placed.indexOf(row.id))).toEqual([2, 4, 1, 3, 0]);
-    expect(book[0]).toEqual({ id: placed[2], side: "sell", price: 300, remaining: 10, minLot: 1, note: null, status: "open", initials: "김**", isMine: false });
-    expect(await buyer.list("GET /companies/:id/book", { id: company.id, side: "buy" })).toMatchObject([{ isMine: true }, { isMine: true }]);
+    expect(book[0]).toEqual({
+        id: placed[2],
+        side: "sell",
+        price: 300,
+        remaining: 10,
+        minLot: 1,
+        note: null,
+        status: "open",
+        initials: "김**",
+        isMine: false,
+    });
+    expect(await buyer.list("GET /companies/:id/book", { id: company.id, side: "buy" })).toMatchObject([
+        { isMine: true },
+        { isMine: true },
+    ]);
     expect(await buyer.call("GET /companies/:id", { id: company.id })).toMatchObject({ bestBid: 200, bestAsk: 300 });
 });
 
 test("a holding cannot go below what is reserved, or be set from a stale form", async () => {
     const { operator, seller, company } = await market.trade("settled", { quantity: 60, lot: 20 });
-    const set = values => operator.attempt("PUT /admin/investors/:id/holdings/:companyId", { id: seller.id, companyId: company.id, ...values });
+    const set = values =>
+        operator.attempt("PUT /admin/investors/:id/holdings/:companyId", { id: seller.id, companyId: company.id, ...values });
     expect(await set({ quantity: 100, expectedQuantity: 100 })).toMatchObject({ status: 409 });
     expect(await set({ quantity: 39, expectedQuantity: 80 })).toMatchObject({ status: 422 });
     await set({ quantity: 40, expectedQuantity: 80, reason: "Register corrected" });
@@ -159,7 +210,8 @@ test("rejecting an investor winds down all but their concluded contracts", async
     await operator.call("POST /admin/investors/:id/reject", { id: seller.id, reason: "Forged papers" });
     expect(await buyer.contract(concluded)).toMatchObject({ state: "awaiting_settlement" });
     expect(await buyer.contract(unconfirmed)).toMatchObject({ state: "failed", failReason: "party_ineligible" });
-    for (const { order } of [unconfirmed, theirs]) expect(await seller.order(order)).toMatchObject({ status: "cancelled", remaining: 10 });
+    for (const { order } of [unconfirmed, theirs])
+        expect(await seller.order(order)).toMatchObject({ status: "cancelled", remaining: 10 });
     for (const { thread } of [theirs, others]) expect(await buyer.thread(thread)).toMatchObject({ state: "closed" });
     expect(await buyer.order(others.order)).toMatchObject({ status: "open" });
     expect(await seller.holding(company)).toMatchObject({ reserved: 10 });

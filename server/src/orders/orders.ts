@@ -11,7 +11,17 @@ export type OrderRow = Order & { initials: string };
 
 const orders: Table<OrderRow> = {
     ...changeable<OrderRow>("orders", [
-        "quantity", "remaining", "price", "minLot", "note", "expiresAt", "status", "suspendedByOperator", "version", "updatedAt", "revision",
+        "quantity",
+        "remaining",
+        "price",
+        "minLot",
+        "note",
+        "expiresAt",
+        "status",
+        "suspendedByOperator",
+        "version",
+        "updatedAt",
+        "revision",
     ]),
     tallies: order => [{ owner: order.userId, name: `orders:${order.status}`, value: 1 }],
 };
@@ -63,16 +73,20 @@ export function isPastExpiry(command: Command, order: OrderRow): boolean {
     return order.expiresAt < seoulDay(command.now);
 }
 
-export const companySuspended = (): Refusal => refuse(409, "company_suspended", "Trading in this company is suspended", "거래가 정지된 종목입니다");
+export const companySuspended = (): Refusal =>
+    refuse(409, "company_suspended", "Trading in this company is suspended", "거래가 정지된 종목입니다");
 
 export function enforceLive(command: Command, { order }: Desk): void {
     if (order.status === "filled") throw refuse(409, "order_filled", "This order has been filled", "이미 체결된 주문입니다");
-    if (order.status === "cancelled") throw refuse(409, "order_cancelled", "This order has been cancelled", "취소된 주문입니다");
-    if (order.status === "expired" || isPastExpiry(command, order)) throw refuse(409, "order_expired", "This order has expired", "만료된 주문입니다");
+    if (order.status === "cancelled")
+        throw refuse(409, "order_cancelled", "This order has been cancelled", "취소된 주문입니다");
+    if (order.status === "expired" || isPastExpiry(command, order))
+        throw refuse(409, "order_expired", "This order has expired", "만료된 주문입니다");
 }
 
 export function enforceTradable(command: Command, desk: Desk): void {
     enforceLive(command, desk);
     if (desk.company.status === "suspended") throw companySuspended();
-    if (desk.order.status === "suspended") throw refuse(409, "order_suspended", "An operator has suspended this order", "운영자가 정지한 주문입니다");
+    if (desk.order.status === "suspended")
+        throw refuse(409, "order_suspended", "An operator has suspended this order", "운영자가 정지한 주문입니다");
 }

@@ -21,7 +21,14 @@ export async function placeOrder(command: SignedCommand, terms: RouteValues<"POS
     );
     command.readClock();
     if (company.status === "suspended") throw companySuspended();
-    enforce(checkOrder(terms, { side: terms.side, tickSize: company.tickSize, today: seoulDay(command.now), available: availableShares(holding) }));
+    enforce(
+        checkOrder(terms, {
+            side: terms.side,
+            tickSize: company.tickSize,
+            today: seoulDay(command.now),
+            available: availableShares(holding),
+        }),
+    );
 
     return addOrder(
         command,

@@ -50,7 +50,9 @@ export class Hub {
                 return this.ticker.queueChanged();
             case "signed-out":
                 this.justSignedOut.set(notice.sessionId, true);
-                return this.peers().filter(peer => peer.pass!.sessionId === notice.sessionId).forEach(peer => peer.close(CLOSE_UNAUTHORIZED));
+                return this.peers()
+                    .filter(peer => peer.pass!.sessionId === notice.sessionId)
+                    .forEach(peer => peer.close(CLOSE_UNAUTHORIZED));
             case "resync":
                 return this.peers().forEach(peer => peer.close(CLOSE_RESYNC));
         }

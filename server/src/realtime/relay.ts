@@ -29,7 +29,11 @@ export class Relay {
     private readonly enqueue = grouped<Notice[], void>(1000, async batches => {
         const pieces = Buffer.from(JSON.stringify(batches.flat())).toString("base64").match(PIECES)!;
         const payloads = pieces.map((piece, index) => `${this.id} ${pieces.length - 1 - index} ${piece}`);
-        const sent = await this.query({ name: "tell", text: `SELECT pg_notify('${CHANNEL}', piece) FROM string_to_table($1, ',') piece`, values: [payloads.join()] });
+        const sent = await this.query({
+            name: "tell",
+            text: `SELECT pg_notify('${CHANNEL}', piece) FROM string_to_table($1, ',') piece`,
+            values: [payloads.join()],
+        });
         if (!sent) this.hasLostNotices = true;
         return [];
     });
@@ -63,7 +67,10 @@ export class Relay {
         try {
             await client.connect();
             await client.query(`LISTEN ${CHANNEL}`);
-            await client.query("INSERT INTO server_processes SELECT $2 FROM pg_advisory_lock($1, $2)", [LOCKS.process, this.id]);
+            await client.query("INSERT INTO server_processes SELECT $2 FROM pg_advisory_lock($1, $2)", [
+                LOCKS.process,
+                this.id,
+            ]);
         } catch (error) {
             void client.end();
             throw error;

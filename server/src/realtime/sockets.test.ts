@@ -44,8 +44,16 @@ test("a burst is stored in the order sent, without gaps, whatever is refused or 
     ]);
     expect(answers.slice(0, 4).map(answer => answer.status)).toEqual([422, 422, 422, 404]);
     expect((await buyer.messages(thread)).map(message => message.text)).toEqual([null, "once", ...texts]);
-    const seqs = async range => (await buyer.call("GET /negotiations/:id/messages", { id: thread.id, limit: 2, ...range })).items.map(message => message.seq);
-    expect([await seqs({}), await seqs({ after: 7 }), await seqs({ before: 7 }), await seqs({ after: 42 })]).toEqual([[41, 42], [8, 9], [5, 6], []]);
+    const seqs = async range =>
+        (await buyer.call("GET /negotiations/:id/messages", { id: thread.id, limit: 2, ...range })).items.map(
+            message => message.seq,
+        );
+    expect([await seqs({}), await seqs({ after: 7 }), await seqs({ before: 7 }), await seqs({ after: 42 })]).toEqual([
+        [41, 42],
+        [8, 9],
+        [5, 6],
+        [],
+    ]);
 });
 
 test("messages past a burst of 100 get 429, and the socket stays open", async () => {
@@ -58,7 +66,11 @@ test("messages past a burst of 100 get 429, and the socket stays open", async ()
 });
 
 test("reading on one device clears the other's badge, and the mark never moves back", async () => {
-    const { seller, buyer, thread: { id } } = await market.trade("thread");
+    const {
+        seller,
+        buyer,
+        thread: { id },
+    } = await market.trade("thread");
     const [sending, tablet] = [await buyer.connect(), await seller.connect()];
     await sending.say(id, "one");
     await sending.say(id, "two");
@@ -67,13 +79,18 @@ test("reading on one device clears the other's badge, and the mark never moves b
     expect((await tablet.event("negotiation.updated")).unread).toEqual({ [seller.id]: 1 });
     expect(await sending.event("negotiation.updated")).toMatchObject({ theirReadSeq: 2 });
     expect(await seller.call("POST /negotiations/:id/read", { id, seq: 1 })).toMatchObject({ myReadSeq: 2 });
-    expect(await seller.call("POST /negotiations/:id/read", { id, seq: 99 })).toMatchObject({ myReadSeq: 3, unread: { [seller.id]: 0 } });
+    expect(await seller.call("POST /negotiations/:id/read", { id, seq: 99 })).toMatchObject({
+        myReadSeq: 3,
+        unread: { [seller.id]: 0 },
+    });
 });
 
 test("an agreed thread takes text while its contract runs or a refund is due, and never proposals", async () => {
     const { operator, buyer, thread, id } = await market.trade("paid");
     const device = await buyer.connect();
-    expect(await buyer.attempt("POST /negotiations/:id/proposals", { id: thread.id, price: 100, quantity: 1 })).toMatchObject({ status: 409 });
+    expect(await buyer.attempt("POST /negotiations/:id/proposals", { id: thread.id, price: 100, quantity: 1 })).toMatchObject({
+        status: 409,
+    });
     await operator.call("POST /admin/contracts/:id/fail", { id, reason: "The issuer refused the transfer" });
     expect(await device.say(thread.id, "When is my refund?")).toMatchObject({ kind: "text" });
     const [refund] = await operator.list("GET /admin/disbursements", { contractId: id });
@@ -86,7 +103,10 @@ test("events are built per recipient, and equal a fresh fetch", async () => {
     const [sellers, buyers] = [await seller.connect(), await buyer.connect()];
     const { id } = await seller.accept(thread);
     for (const party of [seller, buyer]) await party.call("POST /contracts/:id/confirm", { id });
-    for (const [person, device] of [[seller, sellers], [buyer, buyers]]) {
+    for (const [person, device] of [
+        [seller, sellers],
+        [buyer, buyers],
+    ]) {
         await device.drain();
         expect(device.all("contract.updated").at(-1)).toEqual(await person.contract({ id }));
         expect(device.all("negotiation.updated").at(-1)).toEqual(await person.thread(thread));
@@ -100,7 +120,13 @@ test("prices and typing are relayed", async () => {
     const { seller, buyer, company } = await market.trade("company");
     const [sellers, buyers] = [await seller.connect(), await buyer.connect()];
     const { thread } = await market.trade("thread", { seller, buyer, company });
-    expect(await buyers.event("price.updated", quote => quote.companyId === company.id && quote.bestAsk)).toEqual({ companyId: company.id, lastPrice: null, prevClose: null, bestBid: null, bestAsk: 20_000 });
+    expect(await buyers.event("price.updated", quote => quote.companyId === company.id && quote.bestAsk)).toEqual({
+        companyId: company.id,
+        lastPrice: null,
+        prevClose: null,
+        bestBid: null,
+        bestAsk: 20_000,
+    });
     sellers.send("typing", { negotiationId: thread.id });
     expect(await buyers.event("typing")).toEqual({ negotiationId: thread.id });
 });
@@ -110,7 +136,9 @@ test("an oversize frame closes its socket, and so does not reading", async () =>
     const [loud, deaf] = [await person.connect(), await person.connect()];
     loud.socket.send("x".repeat(17_000));
     expect(await loud.closed).toBe(1009);
-    market.services.publish(Array(4000).fill({ kind: "frame", to: [person.id], frame: JSON.stringify({ type: "x".repeat(10_000) }) }));
+    market.services.publish(
+        Array(4000).fill({ kind: "frame", to: [person.id], frame: JSON.stringify({ type: "x".repeat(10_000) }) }),
+    );
     expect(await deaf.closed).toBe(1006);
     expect(deaf.frames.length).toBeLessThan(4000);
 });

@@ -30,12 +30,14 @@ export class Ticker {
     private async noticeNewDay(): Promise<void> {
         const today = seoulDay(this.services.now());
         if (today === this.day) return;
-        for (const { id } of await this.services.database.rows<{ id: string }>("SELECT id FROM companies")) this.companyChanged(id, false);
+        for (const { id } of await this.services.database.rows<{ id: string }>("SELECT id FROM companies"))
+            this.companyChanged(id, false);
         this.day = today;
     }
 
     async flush(): Promise<void> {
-        if (this.hasQueueChanged) for (const peer of this.peers()) if (peer.isOperator) peer.deliver(frameOf("queue.updated", {}));
+        if (this.hasQueueChanged)
+            for (const peer of this.peers()) if (peer.isOperator) peer.deliver(frameOf("queue.updated", {}));
         this.hasQueueChanged = false;
         await this.noticeNewDay();
 
@@ -49,11 +51,15 @@ export class Ticker {
         const frames = new Map(
             quotes.map(quote => [
                 quote.companyId,
-                [frameOf("price.updated", quote), frameOf("company.updated", { companyId: quote.companyId, profile: changed.get(quote.companyId)! })],
+                [
+                    frameOf("price.updated", quote),
+                    frameOf("company.updated", { companyId: quote.companyId, profile: changed.get(quote.companyId)! }),
+                ],
             ]),
         );
         for (const peer of this.peers()) {
-            for (const companyId of peer.companyIds ?? frames.keys()) frames.get(companyId)?.forEach(frame => peer.deliver(frame));
+            for (const companyId of peer.companyIds ?? frames.keys())
+                frames.get(companyId)?.forEach(frame => peer.deliver(frame));
         }
     }
 }

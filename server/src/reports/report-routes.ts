@@ -31,9 +31,17 @@ export const reportRoutes = {
     async "POST /negotiations/:id/reports"(command, { id, reason }) {
         const { caller, sql } = command;
         const { desk } = await openThread(command, "thread", id);
-        const open = await sql.rows("SELECT FROM reports WHERE negotiation_id = $1 AND reporter_id = $2 AND resolved_at IS NULL", [id, caller.id]);
+        const open = await sql.rows(
+            "SELECT FROM reports WHERE negotiation_id = $1 AND reporter_id = $2 AND resolved_at IS NULL",
+            [id, caller.id],
+        );
         if (open.length >= MAX_OPEN_REPORTS) {
-            throw refuse(409, "reports_waiting", "Your earlier reports are still waiting for the operator", "앞서 보낸 신고가 아직 처리 중입니다");
+            throw refuse(
+                409,
+                "reports_waiting",
+                "Your earlier reports are still waiting for the operator",
+                "앞서 보낸 신고가 아직 처리 중입니다",
+            );
         }
         const [contract] = desk.contracts;
         const names = { companyName: desk.company.name, reporterName: caller.legalName! };
@@ -70,7 +78,8 @@ export const reportRoutes = {
 
     async "POST /admin/reports/:id/resolve"(command, { id, reason }) {
         const row = found(await command.sql.row<ReportRow>("SELECT * FROM reports WHERE id = $1 FOR NO KEY UPDATE", [id]));
-        if (row.resolvedAt) throw refuse(409, "already_resolved", "This report has already been resolved", "이미 처리된 신고입니다");
+        if (row.resolvedAt)
+            throw refuse(409, "already_resolved", "This report has already been resolved", "이미 처리된 신고입니다");
         command.update(reports, row, { resolution: reason, resolvedAt: command.now });
         queuePush(command, row.reporterId, "report_resolved", row.negotiationId);
         return announced(command, row);

@@ -18,10 +18,18 @@ export class ApiCaller {
     constructor(public url: string) {}
 
     /** Sends one request, whatever becomes of it. */
-    async send<Name extends RouteName>(name: Name, input?: RouteInput<Name>, headers: Record<string, string> = {}): Promise<RouteAnswer<Name>> {
+    async send<Name extends RouteName>(
+        name: Name,
+        input?: RouteInput<Name>,
+        headers: Record<string, string> = {},
+    ): Promise<RouteAnswer<Name>> {
         const { method, url, data } = routeRequest(name, input);
         const authorization = this.tokens && `Bearer ${this.tokens.accessToken}`;
-        const response = await request(this.url + url, { method, body: JSON.stringify(data), headers: { authorization, "content-type": "application/json", ...headers } });
+        const response = await request(this.url + url, {
+            method,
+            body: JSON.stringify(data),
+            headers: { authorization, "content-type": "application/json", ...headers },
+        });
         const isJson = String(response.headers["content-type"]).includes("json");
         const answer = isJson ? await response.body.json() : Buffer.from(await response.body.arrayBuffer());
         if (response.statusCode >= 400) throw new Refused(name, answer as Problem);
@@ -29,7 +37,11 @@ export class ApiCaller {
     }
 
     /** Refreshes an expired token once. */
-    async call<Name extends RouteName>(name: Name, input?: RouteInput<Name>, headers?: Record<string, string>): Promise<RouteAnswer<Name>> {
+    async call<Name extends RouteName>(
+        name: Name,
+        input?: RouteInput<Name>,
+        headers?: Record<string, string>,
+    ): Promise<RouteAnswer<Name>> {
         try {
             return await this.send(name, input, headers);
         } catch (error) {

@@ -15,7 +15,10 @@ async function build(settings: Settings): Promise<void> {
     rmSync(unfinished, { recursive: true, force: true });
     let daysAgo = HISTORY_DAYS;
     const clock = (): number => Date.now() - daysAgo * DAY_MS;
-    const server = await startServer({ ...settings, DATA_DIR: unfinished, HOST: "127.0.0.1", PORT: 0, METRICS_PORT: undefined }, { clock });
+    const server = await startServer(
+        { ...settings, DATA_DIR: unfinished, HOST: "127.0.0.1", PORT: 0, METRICS_PORT: undefined },
+        { clock },
+    );
     const signIns = await seedMarket(server, days => (daysAgo = days)).finally(server.stop);
     writeFileSync(join(unfinished, SIGN_INS), JSON.stringify(signIns), { mode: 0o600 });
     renameDurably(unfinished, settings.DATA_DIR);

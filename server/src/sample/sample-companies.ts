@@ -15,6 +15,12 @@ export const SAMPLE_COMPANIES: [string, string, number][] = [
 ];
 
 export const SAMPLE_DISCLOSURES = [
-    { title: "Series B round closed", body: "The company issued new preferred shares to two funds. The proceeds go to hiring and a second site. This disclosure is fictional." },
-    { title: "Quarterly results", body: "Revenue rose on the quarter before, and the operating loss narrowed. The figures are unaudited. This disclosure is fictional." },
+    {
+        title: "Series B round closed",
+        body: "The company issued new preferred shares to two funds. The proceeds go to hiring and a second site. This disclosure is fictional.",
+    },
+    {
+        title: "Quarterly results",
+        body: "Revenue rose on the quarter before, and the operating loss narrowed. The figures are unaudited. This disclosure is fictional.",
+    },
 ];

@@ -23,17 +23,39 @@ export const deposits = appendOnly<DepositRow>("deposits");
 export function enforceReceived({ contract }: Deal, expected = contract.received): void {
     if (expected === contract.received) return;
     const [ref, received] = [contract.paymentRef, formatWon(contract.received)];
-    throw refuse(409, "received_changed", `${ref} now has ${received} recorded. Check it again`, `${ref}의 입금액이 ${received}(으)로 바뀌었습니다. 다시 확인해 주세요`);
+    throw refuse(
+        409,
+        "received_changed",
+        `${ref} now has ${received} recorded. Check it again`,
+        `${ref}의 입금액이 ${received}(으)로 바뀌었습니다. 다시 확인해 주세요`,
+    );
 }
 
 /** Money that has arrived is never refused: what the contract cannot use becomes a refund. */
-export function recordDeposit(command: Command, deal: Deal, arrived: Pick<DepositRow, "amount" | "depositorName" | "fromBuyer" | "bankRow">): void {
+export function recordDeposit(
+    command: Command,
+    deal: Deal,
+    arrived: Pick<DepositRow, "amount" | "depositorName" | "fromBuyer" | "bankRow">,
+): void {
     const { contract } = deal;
     const { amount } = arrived;
     failIfOverdue(command, deal);
     const applied = Math.min(amount, outstanding(contract));
-    const deposit = command.insert(deposits, { id: newId(), contractId: contract.id, ...arrived, reversesId: null, operatorId: command.actorId, at: command.now });
-    recordStep(command, deal, "deposit_recorded", { received: contract.received + amount, held: contract.held + applied, cancelRequestedBy: null }, { amount });
+    const deposit = command.insert(deposits, {
+        id: newId(),
+        contractId: contract.id,
+        ...arrived,
+        reversesId: null,
+        operatorId: command.actorId,
+        at: command.now,
+    });
+    recordStep(
+        command,
+        deal,
+        "deposit_recorded",
+        { received: contract.received + amount, held: contract.held + applied, cancelRequestedBy: null },
+        { amount },
+    );
     if (applied > 0 && contract.held === contract.amount) {
         const deadline = [contract.deadline, businessDeadline(deal, command.now, 1)].sort()[1]!;
         recordStep(command, deal, "payment_received", { state: "paid", paidAt: command.now, deadline }, { deadline });

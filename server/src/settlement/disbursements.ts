@@ -1,8 +1,8 @@
 import { refuse, type Disbursement } from "@unlisted/common";
+import { recordStep } from "../contracts/steps";
 import type { Command } from "../database/command";
 import { newId } from "../database/ids";
 import { changeable, platformShard, type Table } from "../database/tables";
-import { recordStep } from "../contracts/steps";
 import type { Deal } from "../desk/desk";
 import { openDeal } from "../desk/open-desk";
 
@@ -17,9 +17,21 @@ export const DISBURSEMENTS = `
     SELECT d.*, c.company_name, c.payment_ref, CASE d.kind WHEN 'payout' THEN c.seller_name ELSE c.buyer_name END AS payee_name
     FROM disbursements d, contracts c WHERE c.id = d.contract_id`;
 
-export function addDisbursement(command: Command, { contract }: Deal, owed: Pick<DisbursementRow, "kind" | "amount" | "depositId">): void {
+export function addDisbursement(
+    command: Command,
+    { contract }: Deal,
+    owed: Pick<DisbursementRow, "kind" | "amount" | "depositId">,
+): void {
     const userId = owed.kind === "payout" ? contract.sellerId : contract.buyerId;
-    command.insert(disbursements, { id: newId(), contractId: contract.id, userId, ...owed, state: "due", createdAt: command.now, closedAt: null });
+    command.insert(disbursements, {
+        id: newId(),
+        contractId: contract.id,
+        userId,
+        ...owed,
+        state: "due",
+        createdAt: command.now,
+        closedAt: null,
+    });
 }
 
 /** The money must already have left `held`, or never have entered it. */
@@ -32,12 +44,25 @@ export function oweRefund(command: Command, deal: Deal, amount: number, depositI
 export async function markSent(command: Command, { id }: { id: string }): Promise<Disbursement> {
     const deal = await openDeal(command, "disbursement", id);
     const row = await command.sql.one<Disbursement & DisbursementRow>(`${DISBURSEMENTS} AND d.id = $1`, [id]);
-    if (row.state === "sent") throw refuse(409, "already_sent", "This has already been marked sent", "이미 송금 완료로 기록되었습니다");
-    if (row.state === "void") throw refuse(409, "refund_void", "This refund is void: its deposit was reversed", "입금이 취소되어 무효가 된 환불입니다");
+    if (row.state === "sent")
+        throw refuse(409, "already_sent", "This has already been marked sent", "이미 송금 완료로 기록되었습니다");
+    if (row.state === "void")
+        throw refuse(
+            409,
+            "refund_void",
+            "This refund is void: its deposit was reversed",
+            "입금이 취소되어 무효가 된 환불입니다",
+        );
 
     const { kind, amount } = row;
     const { contract } = deal;
     command.update(disbursements, row, { state: "sent", closedAt: command.now });
-    recordStep(command, deal, `${kind}_sent`, { [`${kind}Due`]: contract[`${kind}Due`] - amount, [`${kind}Sent`]: contract[`${kind}Sent`] + amount }, { amount });
+    recordStep(
+        command,
+        deal,
+        `${kind}_sent`,
+        { [`${kind}Due`]: contract[`${kind}Due`] - amount, [`${kind}Sent`]: contract[`${kind}Sent`] + amount },
+        { amount },
+    );
     return row;
 }

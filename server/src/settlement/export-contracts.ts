@@ -38,8 +38,10 @@ function toCells(row: ContractRow): unknown[] {
 async function* csvParts(sql: Sql): AsyncGenerator<string> {
     // Without the byte order mark Excel misreads Hangul.
     yield stringify([Object.values({ ...VALUES, ...TIMES })], { ...FOR_EXCEL, bom: true });
-    for (let after: string | undefined = NIL; after; ) {
-        const rows: ContractRow[] = await sql.rows(`SELECT * FROM contracts WHERE id > $1 ORDER BY id LIMIT ${BATCH_SIZE}`, [after]);
+    for (let after: string | undefined = NIL; after;) {
+        const rows: ContractRow[] = await sql.rows(`SELECT * FROM contracts WHERE id > $1 ORDER BY id LIMIT ${BATCH_SIZE}`, [
+            after,
+        ]);
         yield stringify(rows.map(toCells), FOR_EXCEL);
         after = rows[BATCH_SIZE - 1]?.id;
     }

@@ -17,7 +17,13 @@ function restoredStatus(command: Command, { order, personOf }: Desk): OrderStatu
 export function failContract(command: Command, deal: Deal, reason: string, defaulters = deal.contract.defaulters): void {
     const { desk, contract } = deal;
     const { held } = contract;
-    recordStep(command, deal, "contract_failed", { state: "failed", failReason: reason, failedAt: command.now, defaulters, held: 0, cancelRequestedBy: null }, { reason });
+    recordStep(
+        command,
+        deal,
+        "contract_failed",
+        { state: "failed", failReason: reason, failedAt: command.now, defaulters, held: 0, cancelRequestedBy: null },
+        { reason },
+    );
     oweRefund(command, deal, held);
     reserveShares(command, desk.holdingOf(contract.sellerId)!, -contract.quantity);
     reviseOrder(command, desk, { remaining: desk.order.remaining + contract.quantity, status: restoredStatus(command, desk) });

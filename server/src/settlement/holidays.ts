@@ -6,7 +6,9 @@ const WARNING_DAYS = 90;
 
 /** Each year is seeded once, so a holiday that an operator removed stays removed. */
 export async function seedHolidays(sql: Sql): Promise<void> {
-    const holidays = Object.values(calendars).flatMap(year => Object.entries<readonly string[]>(year).map(([date, names]) => ({ date, name: names.join(", ") })));
+    const holidays = Object.values(calendars).flatMap(year =>
+        Object.entries<readonly string[]>(year).map(([date, names]) => ({ date, name: names.join(", ") })),
+    );
     await sql.rows(
         `WITH known AS (SELECT *, extract(year FROM date) AS year FROM json_to_recordset($1) AS (date date, name text)),
             added AS (INSERT INTO holidays SELECT date, name FROM known, platform WHERE year > holidays_seeded_through ORDER BY date ON CONFLICT DO NOTHING RETURNING 1)

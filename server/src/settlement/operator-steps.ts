@@ -15,10 +15,17 @@ const pricePoints = appendOnly<PricePoint & { id: string; contractId: string }>(
 export function markPaid(command: Command, deal: Deal, { expectedReceived }: { expectedReceived?: number }): void {
     const { contract } = deal;
     enforceRunning(command, contract);
-    if (contract.state === "paid") throw refuse(409, "already_paid", "The payment has already been recorded", "이미 입금이 기록되었습니다");
-    if (contract.state !== "awaiting_settlement") throw refuse(409, "not_concluded", "Both parties must confirm first", "양측이 먼저 계약을 확인해야 합니다");
+    if (contract.state === "paid")
+        throw refuse(409, "already_paid", "The payment has already been recorded", "이미 입금이 기록되었습니다");
+    if (contract.state !== "awaiting_settlement")
+        throw refuse(409, "not_concluded", "Both parties must confirm first", "양측이 먼저 계약을 확인해야 합니다");
     enforceReceived(deal, expectedReceived);
-    recordDeposit(command, deal, { amount: outstanding(contract), depositorName: contract.buyerName, fromBuyer: true, bankRow: null });
+    recordDeposit(command, deal, {
+        amount: outstanding(contract),
+        depositorName: contract.buyerName,
+        fromBuyer: true,
+        bankRow: null,
+    });
 }
 
 export function markDelivered(command: Command, deal: Deal): void {
@@ -51,11 +58,20 @@ export function rejectReport(command: Command, deal: Deal, { reason }: { reason:
     failIfOverdue(command, deal);
 }
 
-export function extendDeadline(command: Command, deal: Deal, { businessDays, reason, expectedDeadline }: RouteValues<"POST /admin/contracts/:id/extend">): void {
+export function extendDeadline(
+    command: Command,
+    deal: Deal,
+    { businessDays, reason, expectedDeadline }: RouteValues<"POST /admin/contracts/:id/extend">,
+): void {
     const { contract } = deal;
     enforceRunning(command, contract);
     if (Date.parse(expectedDeadline ?? contract.deadline) !== Date.parse(contract.deadline)) {
-        throw refuse(409, "deadline_changed", "The deadline has already changed. Check it again", "기한이 이미 바뀌었습니다. 다시 확인해 주세요");
+        throw refuse(
+            409,
+            "deadline_changed",
+            "The deadline has already changed. Check it again",
+            "기한이 이미 바뀌었습니다. 다시 확인해 주세요",
+        );
     }
     const deadline = businessDeadline(deal, [contract.deadline, command.now].sort()[1]!, businessDays);
     recordStep(command, deal, "deadline_extended", { deadline }, { deadline, reason });

@@ -12,7 +12,8 @@ import { askToCancel, keepContract, reportSent } from "./party-steps";
 import { reverseDeposit } from "./reverse-deposit";
 
 function listDeposits({ sql }: Reading, { id, ...request }: PageRequest & { id: string }): Promise<Page<Deposit>> {
-    const select = "SELECT id, contract_id, amount, depositor_name, from_buyer, reverses_id, at FROM deposits WHERE contract_id = $1";
+    const select =
+        "SELECT id, contract_id, amount, depositor_name, from_buyer, reverses_id, at FROM deposits WHERE contract_id = $1";
     return readPage<Deposit>(sql, request, { select, values: [id], order: byTime("at", "at") });
 }
 
@@ -36,7 +37,12 @@ export const settlementRoutes = {
 
     "POST /admin/contracts/:id/deposits": contractStep((command, deal, { amount, depositorName, expectedReceived }) => {
         enforceReceived(deal, expectedReceived);
-        recordDeposit(command, deal, { amount, depositorName, fromBuyer: isBuyersName(depositorName, deal.contract), bankRow: null });
+        recordDeposit(command, deal, {
+            amount,
+            depositorName,
+            fromBuyer: isBuyersName(depositorName, deal.contract),
+            bankRow: null,
+        });
     }),
 
     "POST /admin/disbursements/:id/sent": markSent,
@@ -51,11 +57,27 @@ export const settlementRoutes = {
         const { sums } = await sql.one<{ sums: Record<string, number> | null }>(
             `SELECT json_object_agg(name, sum) AS sums FROM (SELECT name, sum(value) FROM tallies WHERE owner LIKE 'platform:%' GROUP BY name) t`,
         );
-        const { payment = 0, delivery = 0, disbursements = 0, problems = 0, received = 0, held = 0, due = 0, sent = 0 } = sums ?? {};
-        return { counts: { payment, delivery, disbursements, problems }, totals: { received, held, due, sent }, holidaysMissingFor: await yearWithoutHolidays(sql, now) };
+        const {
+            payment = 0,
+            delivery = 0,
+            disbursements = 0,
+            problems = 0,
+            received = 0,
+            held = 0,
+            due = 0,
+            sent = 0,
+        } = sums ?? {};
+        return {
+            counts: { payment, delivery, disbursements, problems },
+            totals: { received, held, due, sent },
+            holidaysMissingFor: await yearWithoutHolidays(sql, now),
+        };
     },
 
-    "GET /admin/contracts.csv": ({ sql, now }) => ({ filename: `contracts-${seoulDay(now)}.csv`, content: exportContracts(sql) }),
+    "GET /admin/contracts.csv": ({ sql, now }) => ({
+        filename: `contracts-${seoulDay(now)}.csv`,
+        content: exportContracts(sql),
+    }),
 
     "GET /admin/holidays": ({ sql, now }, request) =>
         readPage<Holiday>(sql, request, {
@@ -64,6 +86,10 @@ export const settlementRoutes = {
             order: { keys: { date: "date" }, direction: "ASC", of: holiday => [holiday.date] },
         }),
     "PUT /admin/holidays/:date": ({ sql }, { date, name }) =>
-        sql.one<Holiday>("INSERT INTO holidays VALUES ($1, $2) ON CONFLICT (date) DO UPDATE SET name = $2 RETURNING *", [date, name]),
-    "DELETE /admin/holidays/:date": async ({ sql }, { date }) => void (await sql.rows("DELETE FROM holidays WHERE date = $1", [date])),
+        sql.one<Holiday>("INSERT INTO holidays VALUES ($1, $2) ON CONFLICT (date) DO UPDATE SET name = $2 RETURNING *", [
+            date,
+            name,
+        ]),
+    "DELETE /admin/holidays/:date": async ({ sql }, { date }) =>
+        void (await sql.rows("DELETE FROM holidays WHERE date = $1", [date])),
 } satisfies Partial<Handlers>;

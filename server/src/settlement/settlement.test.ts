@@ -10,23 +10,34 @@ const deposit = async (id, amount, depositorName = "이서연") => (await admin(
 const owed = contractId => market.operator.list("GET /admin/disbursements", { contractId, state: "due" });
 
 async function reverse(id, amount) {
-    const mistaken = (await market.operator.list("GET /admin/contracts/:id/deposits", { id })).find(row => row.amount === amount);
+    const mistaken = (await market.operator.list("GET /admin/contracts/:id/deposits", { id })).find(
+        row => row.amount === amount,
+    );
     return market.operator.attempt("POST /admin/deposits/:id/reverse", { id: mistaken.id, reason: "Wrong contract" });
 }
 
 test("paid, then delivered, moves the shares, the price and the money once", async () => {
     const { seller, buyer, company, thread, id } = await market.trade("awaiting_settlement");
-    expect(await buyer.contract({ id })).toMatchObject({ settlementAccount: SETTLEMENT_ACCOUNT, paymentRef: expect.stringMatching(/^[3-9A-HJ-NP-Y]{6}$/) });
+    expect(await buyer.contract({ id })).toMatchObject({
+        settlementAccount: SETTLEMENT_ACCOUNT,
+        paymentRef: expect.stringMatching(/^[3-9A-HJ-NP-Y]{6}$/),
+    });
     expect(await seller.contract({ id })).toMatchObject({ tax: { percent: 0.35, estimate: 700 } });
     expect(await seller.contract({ id })).not.toHaveProperty("settlementAccount");
     const statuses = [];
     for (const step of ["delivered", "paid", "paid", "delivered", "delivered"]) statuses.push((await admin(step, id)).status);
     expect(statuses).toEqual([409, 200, 409, 200, 409]);
     expect(await buyer.contract({ id })).not.toHaveProperty("settlementAccount");
-    expect([await seller.holding(company), await buyer.holding(company)]).toMatchObject([{ quantity: 90, reserved: 0 }, { quantity: 10 }]);
+    expect([await seller.holding(company), await buyer.holding(company)]).toMatchObject([
+        { quantity: 90, reserved: 0 },
+        { quantity: 10 },
+    ]);
     expect(await owed(id)).toMatchObject([{ kind: "payout", userId: seller.id, amount: 200_000 }]);
     expect(JSON.stringify(await buyer.list("GET /companies/:id/prices", { id: company.id }))).not.toContain(id);
-    expect(await buyer.call("GET /negotiations/:id/counterparty", { id: thread.id })).toMatchObject({ settled: 1, defaulted: 0 });
+    expect(await buyer.call("GET /negotiations/:id/counterparty", { id: thread.id })).toMatchObject({
+        settled: 1,
+        defaulted: 0,
+    });
     expect((await buyer.call("GET /me/summary")).months).toEqual([{ month: "2027-01", trades: 1, bought: 200_000, sold: 0 }]);
 });
 
@@ -36,13 +47,18 @@ test("prevClose is the last settled price before today in Seoul", async () => {
     market.setTime(`${market.day(1)}T00:00:00+09:00`);
     await market.trade("settled", { seller, buyer, company, price: 21_000 });
     expect(await buyer.call("GET /companies/:id", { id: company.id })).toMatchObject({ lastPrice: 21_000, prevClose: 20_000 });
-    expect(await buyer.list("GET /companies/:id/chart", { id: company.id })).toMatchObject([{ price: 20_000 }, { price: 21_000 }]);
+    expect(await buyer.list("GET /companies/:id/chart", { id: company.id })).toMatchObject([
+        { price: 20_000 },
+        { price: 21_000 },
+    ]);
 });
 
 test("part deposits add up to paid, and an excess becomes a refund", async () => {
     const { buyer, id } = await market.trade("awaiting_settlement");
     expect(await deposit(id, 150_000)).toMatchObject({ state: "awaiting_settlement", received: 150_000 });
-    expect(await admin("deposits", id, { amount: 150_000, depositorName: "이서연", expectedReceived: 0 })).toMatchObject({ code: "received_changed" });
+    expect(await admin("deposits", id, { amount: 150_000, depositorName: "이서연", expectedReceived: 0 })).toMatchObject({
+        code: "received_changed",
+    });
     expect(await deposit(id, 70_000, "최다른")).toMatchObject({ state: "paid", received: 220_000, held: 200_000 });
     expect(await owed(id)).toMatchObject([{ kind: "refund", userId: buyer.id, amount: 20_000 }]);
     expect(await buyer.list("GET /contracts/:id/deposits", { id })).toMatchObject([{ fromBuyer: false }, { fromBuyer: true }]);
@@ -57,19 +73,32 @@ test("a deposit after the deadline revives nothing", async () => {
     const { contract, id } = await market.trade("awaiting_settlement");
     market.setTime(contract.deadline, 1000);
     expect(await admin("paid", id)).toMatchObject({ status: 409 });
-    expect(await deposit(id, 200_000)).toMatchObject({ state: "failed", failReason: "timeout", refundDue: 200_000, defaulters: ["buyer"] });
+    expect(await deposit(id, 200_000)).toMatchObject({
+        state: "failed",
+        failReason: "timeout",
+        refundDue: 200_000,
+        defaulters: ["buyer"],
+    });
 });
 
 test("a seller who does not deliver defaults, and the buyer is refunded", async () => {
     const { seller, buyer, contract, thread } = await market.trade("paid");
     await market.passDeadline(contract);
-    expect(await buyer.contract(contract)).toMatchObject({ state: "failed", failReason: "timeout", defaulters: ["seller"], refundDue: 200_000 });
+    expect(await buyer.contract(contract)).toMatchObject({
+        state: "failed",
+        failReason: "timeout",
+        defaulters: ["seller"],
+        refundDue: 200_000,
+    });
     expect(await seller.order(contract)).toMatchObject({ status: "open", remaining: 10 });
     expect(await buyer.call("GET /negotiations/:id/counterparty", { id: thread.id })).toMatchObject({ defaulted: 1 });
 });
 
 test("a report made in time holds off the timeout, also while the server is down, and the seller then gets a day", async () => {
-    const [{ seller, buyer, contract, id }, unreported] = [await market.trade("awaiting_settlement"), await market.trade("paid")];
+    const [{ seller, buyer, contract, id }, unreported] = [
+        await market.trade("awaiting_settlement"),
+        await market.trade("paid"),
+    ];
     market.setTime(contract.deadline, -MINUTE_MS);
     expect(await seller.attempt("POST /contracts/:id/report-sent", { id })).toMatchObject({ status: 409 });
     await buyer.call("POST /contracts/:id/report-sent", { id });
@@ -86,14 +115,25 @@ test("rejecting a report after the deadline times the contract out", async () =>
     expect(await admin("reject-report", id, { reason: "Nothing" })).toMatchObject({ status: 409 });
     await seller.call("POST /contracts/:id/report-sent", { id });
     await market.passDeadline(contract);
-    expect((await admin("reject-report", id, { reason: "Not on the register" })).answer).toMatchObject({ failReason: "timeout", defaulters: ["seller"] });
+    expect((await admin("reject-report", id, { reason: "Not on the register" })).answer).toMatchObject({
+        failReason: "timeout",
+        defaulters: ["seller"],
+    });
 });
 
 test("both parties together can cancel, but not once money is reported or recorded", async () => {
     const { seller, buyer, company, id } = await market.trade("awaiting_settlement");
-    for (const _ of [1, 2]) expect(await buyer.call("POST /contracts/:id/cancel", { id })).toMatchObject({ state: "awaiting_settlement", cancelRequestedBy: "buyer" });
+    for (const _ of [1, 2])
+        expect(await buyer.call("POST /contracts/:id/cancel", { id })).toMatchObject({
+            state: "awaiting_settlement",
+            cancelRequestedBy: "buyer",
+        });
     expect((await seller.call("GET /me/home")).waiting).toMatchObject([{ id }]);
-    expect(await seller.call("POST /contracts/:id/cancel", { id })).toMatchObject({ state: "failed", failReason: "mutual_cancel", defaulters: [] });
+    expect(await seller.call("POST /contracts/:id/cancel", { id })).toMatchObject({
+        state: "failed",
+        failReason: "mutual_cancel",
+        defaulters: [],
+    });
     for (const moveMoney of [id => buyer.call("POST /contracts/:id/report-sent", { id }), id => deposit(id, 1)]) {
         const next = await market.trade("awaiting_settlement", { seller, buyer, company });
         await buyer.call("POST /contracts/:id/cancel", { id: next.id });
@@ -106,7 +146,12 @@ test("a mistaken deposit is reversed by a counter-entry, with the refund that it
     const { id } = await market.trade("awaiting_settlement");
     await deposit(id, 50_000);
     await deposit(id, 170_000);
-    expect((await reverse(id, 170_000)).answer).toMatchObject({ state: "awaiting_settlement", received: 50_000, held: 50_000, refundDue: 0 });
+    expect((await reverse(id, 170_000)).answer).toMatchObject({
+        state: "awaiting_settlement",
+        received: 50_000,
+        held: 50_000,
+        refundDue: 0,
+    });
     expect(await reverse(id, 170_000)).toMatchObject({ code: "already_reversed" });
     expect(await owed(id)).toEqual([]);
 });
@@ -127,14 +172,24 @@ test("the trail says who did what", async () => {
     const trail = (await operator.list("GET /admin/contracts/:id/trail", { id, limit: 3 })).reverse();
     expect(trail.map(event => `${event.code} ${event.actor}`)).toEqual([
         ...["contract_created 김민수", "contract_confirmed 김민수", "contract_confirmed 이서연", "contract_concluded 이서연"],
-        ...["deposit_recorded", "payment_received", "shares_delivered", "contract_settled"].map(code => `${code} ${operator.email}`),
+        ...["deposit_recorded", "payment_received", "shares_delivered", "contract_settled"].map(
+            code => `${code} ${operator.email}`,
+        ),
     ]);
 });
 
 test("the queue is searched by reference, name or company, and exported with Hangul intact and no live formula", async () => {
-    const { operator, contract } = await market.trade("paid", { company: await market.company({ name: '=HYPERLINK("x") 가나' }), buyer: await market.investor("홍 길동") });
-    for (const q of [contract.paymentRef.toLowerCase(), "홍길동", "hyperlink"]) expect(await operator.list("GET /admin/contracts", { q })).toMatchObject([{ id: contract.id }]);
+    const { operator, contract } = await market.trade("paid", {
+        company: await market.company({ name: '=HYPERLINK("x") 가나' }),
+        buyer: await market.investor("홍 길동"),
+    });
+    for (const q of [contract.paymentRef.toLowerCase(), "홍길동", "hyperlink"])
+        expect(await operator.list("GET /admin/contracts", { q })).toMatchObject([{ id: contract.id }]);
     const csv = await operator.call("GET /admin/contracts.csv");
     expect([...csv.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
-    expect(parse(csv, { bom: true, columns: true }).at(-1)).toMatchObject({ Company: `'=HYPERLINK("x") 가나`, Buyer: "홍 길동", Held: "200000" });
+    expect(parse(csv, { bom: true, columns: true }).at(-1)).toMatchObject({
+        Company: `'=HYPERLINK("x") 가나`,
+        Buyer: "홍 길동",
+        Held: "200000",
+    });
 });

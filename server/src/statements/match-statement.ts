@@ -1,4 +1,12 @@
-import { foldText, isBuyersName, isOverdue, outstanding, type Instant, type StatementRow, type StatementVerdict } from "@unlisted/common";
+import {
+    foldText,
+    isOverdue,
+    namesBuyer,
+    outstanding,
+    type Instant,
+    type StatementRow,
+    type StatementVerdict,
+} from "@unlisted/common";
 import type { ContractRow } from "../contracts/contract-rows";
 import { possibleRefs } from "../contracts/payment-ref";
 import type { Sql } from "../database/database";
@@ -7,17 +15,14 @@ import type { Transfer } from "./read-statement";
 
 type Recorded = Pick<DepositRow, "contractId" | "amount" | "bankRow">;
 
-export function namesBuyer({ words }: BankRow, contract: ContractRow): boolean {
-    return words.flatMap(cell => [cell, ...cell.split(/[ /]/)]).some(name => isBuyersName(name, contract));
-}
-
 /** Two exports of one transfer may differ in their columns, so only what both show must agree. */
 function isSameTransfer(a: BankRow, b: BankRow): boolean {
     const bothShow = (key: keyof BankRow): boolean => a[key] !== undefined && b[key] !== undefined;
     if ((bothShow("day") && a.day !== b.day) || (bothShow("balance") && a.balance !== b.balance)) return false;
     if (bothShow("time") && !a.time!.startsWith(b.time!) && !b.time!.startsWith(a.time!)) return false;
     const isWithin = (part: BankRow, whole: BankRow): boolean =>
-        (part.words.length > 0 || whole.words.length === 0) && part.words.every(word => foldText(whole.words.join("")).includes(foldText(word)));
+        (part.words.length > 0 || whole.words.length === 0) &&
+        part.words.every(word => foldText(whole.words.join("")).includes(foldText(word)));
     return isWithin(a, b) || isWithin(b, a);
 }
 
@@ -47,7 +52,7 @@ export async function matchStatement(sql: Sql, transfers: Transfer[], now: Insta
 
     function judge({ amount, bankRow }: Transfer, contract: ContractRow | undefined): StatementVerdict {
         if (!contract) return "unmatched";
-        if (!namesBuyer(bankRow, contract)) return "other_depositor";
+        if (!namesBuyer(bankRow.words, contract)) return "other_depositor";
         const owed = stillOwed.get(contract)!;
         stillOwed.set(contract, Math.max(owed - amount, 0));
         return amount === owed ? "exact" : amount < owed ? "short" : "excess";
@@ -64,7 +69,15 @@ export async function matchStatement(sql: Sql, transfers: Transfer[], now: Insta
             amount,
             when: [bankRow.day, bankRow.time].join(" ").trim(),
             description: bankRow.words.join(" · "),
-            contract: contract ? { id: contract.id, paymentRef: contract.paymentRef, buyerName: contract.buyerName, received: contract.received, outstanding: stillOwed.get(contract)! } : null,
+            contract: contract
+                ? {
+                      id: contract.id,
+                      paymentRef: contract.paymentRef,
+                      buyerName: contract.buyerName,
+                      received: contract.received,
+                      outstanding: stillOwed.get(contract)!,
+                  }
+                : null,
             verdict: (pasted ?? byHand) ? "already_recorded" : judge(transfer, contract),
             recordedByHand: byHand !== undefined,
         };

@@ -22,7 +22,13 @@ export interface TableRow {
 
 export function tooManyRows(): Refusal {
     const most = formatCount(MAX_STATEMENT_ROWS);
-    return refuse(422, "too_many_rows", `Paste at most ${most} rows at a time`, `한 번에 ${most}행까지 붙여 넣을 수 있습니다`, "text");
+    return refuse(
+        422,
+        "too_many_rows",
+        `Paste at most ${most} rows at a time`,
+        `한 번에 ${most}행까지 붙여 넣을 수 있습니다`,
+        "text",
+    );
 }
 
 /** Sums of money contain commas, so a tab or a semicolon wins if it is on at least half as many lines. */
@@ -37,11 +43,31 @@ export function readTable(text: string): TableRow[] {
         const records = parse(text, { ...AS_PASTED, delimiter: delimiterOf(text), to: MAX_LINES + 1 });
         if (records.length > MAX_LINES) throw tooManyRows();
         if (records.some(cells => cells.length > MAX_COLUMNS)) {
-            throw refuse(422, "too_many_columns", `Paste at most ${MAX_COLUMNS} columns`, `열은 ${MAX_COLUMNS}개까지 붙여 넣을 수 있습니다`, "text");
+            throw refuse(
+                422,
+                "too_many_columns",
+                `Paste at most ${MAX_COLUMNS} columns`,
+                `열은 ${MAX_COLUMNS}개까지 붙여 넣을 수 있습니다`,
+                "text",
+            );
         }
-        return records.map((cells, index) => ({ line: index + 1, cells: cells.map(cell => cell.normalize("NFKC").replace(/[\s\0\p{Surrogate}]+/gu, " ").trim()) }));
+        return records.map((cells, index) => ({
+            line: index + 1,
+            cells: cells.map(cell =>
+                cell
+                    .normalize("NFKC")
+                    .replace(/[\s\0\p{Surrogate}]+/gu, " ")
+                    .trim(),
+            ),
+        }));
     } catch (error) {
         if (!(error instanceof CsvError)) throw error;
-        throw refuse(422, "open_quote", "A quotation mark is never closed. Copy the rows again", "따옴표가 닫히지 않았습니다. 다시 복사해 주세요", "text");
+        throw refuse(
+            422,
+            "open_quote",
+            "A quotation mark is never closed. Copy the rows again",
+            "따옴표가 닫히지 않았습니다. 다시 복사해 주세요",
+            "text",
+        );
     }
 }

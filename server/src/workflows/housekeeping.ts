@@ -12,8 +12,10 @@ async function prune({ database }: Services, table: string, column: string, befo
 
 export async function keepHouse(services: Services): Promise<void> {
     const now = services.now();
-    for (const table of ["idempotency_keys", "refresh_tokens", "sessions", "throttles"]) await prune(services, table, "expires_at", now);
+    for (const table of ["idempotency_keys", "refresh_tokens", "sessions", "throttles"])
+        await prune(services, table, "expires_at", now);
     await prune(services, "push_outbox", "created_at", shiftInstant(now, -2 * DAY_MS));
     // The embedded engine has no background workers to do these.
-    if (!services.settings.DATABASE_URL) for (const chore of ["VACUUM ANALYZE", "CHECKPOINT"]) await services.database.rows(chore);
+    if (!services.settings.DATABASE_URL)
+        for (const chore of ["VACUUM ANALYZE", "CHECKPOINT"]) await services.database.rows(chore);
 }

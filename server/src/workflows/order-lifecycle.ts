@@ -27,21 +27,44 @@ export async function cancelOrder(command: Command, { id }: { id: string }): Pro
     return desk.order;
 }
 
-export async function modifyOrder(command: Command, { id, version, side, companyId, ...changes }: RouteValues<"PATCH /orders/:id">): Promise<Order> {
+export async function modifyOrder(
+    command: Command,
+    { id, version, side, companyId, ...changes }: RouteValues<"PATCH /orders/:id">,
+): Promise<Order> {
     const desk = await openOwnOrder(command, id);
     const { order } = desk;
-    if (version !== order.version) throw refuse(409, "order_changed", "Order changed, reload", "주문이 변경되었습니다. 새로고침해 주세요");
+    if (version !== order.version)
+        throw refuse(409, "order_changed", "Order changed, reload", "주문이 변경되었습니다. 새로고침해 주세요");
     enforceTradable(command, desk);
     const fixed = (side && side !== order.side && "side") || (companyId && companyId !== order.companyId && "companyId");
     if (fixed) {
-        throw refuse(422, "fixed_field", "Side and company cannot change. Cancel this order and place another", "매수·매도 구분과 종목은 바꿀 수 없습니다. 취소한 뒤 새로 주문해 주세요", fixed);
+        throw refuse(
+            422,
+            "fixed_field",
+            "Side and company cannot change. Cancel this order and place another",
+            "매수·매도 구분과 종목은 바꿀 수 없습니다. 취소한 뒤 새로 주문해 주세요",
+            fixed,
+        );
     }
     const wanted = { ...order, ...changes };
     const available = availableShares(desk.holdingOf(order.userId));
-    enforce(checkOrder(wanted, { side: order.side, tickSize: desk.company.tickSize, today: seoulDay(command.now), available, current: order }));
+    enforce(
+        checkOrder(wanted, {
+            side: order.side,
+            tickSize: desk.company.tickSize,
+            today: seoulDay(command.now),
+            available,
+            current: order,
+        }),
+    );
     if (Object.entries(changes).every(([field, value]) => order[field as keyof Order] === value)) return order;
 
-    reviseOrder(command, desk, { ...changes, remaining: order.remaining + wanted.quantity - order.quantity }, { modified: true });
+    reviseOrder(
+        command,
+        desk,
+        { ...changes, remaining: order.remaining + wanted.quantity - order.quantity },
+        { modified: true },
+    );
     for (const thread of openThreadsOn(desk)) {
         if (thread.pending) addSystemLine(command, thread, "order_modified", { price: order.price, quantity: order.remaining });
     }

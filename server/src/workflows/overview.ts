@@ -21,12 +21,19 @@ export const overviewRoutes = {
     },
 
     async "GET /me/summary"({ sql, caller }) {
-        const tallies = await sql.rows<Tally>("SELECT name, value FROM tallies WHERE owner = $1 ORDER BY name DESC", [caller.id]);
+        const tallies = await sql.rows<Tally>("SELECT name, value FROM tallies WHERE owner = $1 ORDER BY name DESC", [
+            caller.id,
+        ]);
         const values = new Map(tallies.map(({ name, value }) => [name, value]));
         const tally = (name: string): number => values.get(name) ?? 0;
         const months = tallies.filter(({ name }) => name.endsWith(":trades")).map(({ name }) => name.slice(0, 7));
         return {
-            months: months.map(month => ({ month, trades: tally(`${month}:trades`), bought: tally(`${month}:bought`), sold: tally(`${month}:sold`) })),
+            months: months.map(month => ({
+                month,
+                trades: tally(`${month}:trades`),
+                bought: tally(`${month}:bought`),
+                sold: tally(`${month}:sold`),
+            })),
             orders: ORDER_STATUSES.map(status => ({ status, count: tally(`orders:${status}`) })),
         };
     },

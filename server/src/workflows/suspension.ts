@@ -13,7 +13,8 @@ function restate(command: Command, desk: Desk, changes: Partial<Order> = {}): vo
     const wasSuspended = order.status === "suspended";
     reviseOrder(command, desk, changes);
     if (wasSuspended === (order.status === "suspended")) return;
-    for (const thread of openThreadsOn(desk)) addSystemLine(command, thread, wasSuspended ? "order_resumed" : "order_suspended");
+    for (const thread of openThreadsOn(desk))
+        addSystemLine(command, thread, wasSuspended ? "order_resumed" : "order_suspended");
     if (!wasSuspended) queuePush(command, order.userId, "order_suspended", order.id);
 }
 

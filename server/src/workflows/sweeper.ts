@@ -24,7 +24,11 @@ const STEPS = {
         const { contract } = deal;
         failIfOverdue(command, deal);
         if (!contract.sweepAt || contract.sweepAt > command.now) return;
-        command.update(contracts, contract, { remindAt: null, ...scheduleOf({ ...contract, remindAt: null }), revision: contract.revision });
+        command.update(contracts, contract, {
+            remindAt: null,
+            ...scheduleOf({ ...contract, remindAt: null }),
+            revision: contract.revision,
+        });
         for (const party of partiesToAct(contract)) queuePush(command, contract[`${party}Id`], "reminder", id);
     },
 };

@@ -34,12 +34,30 @@ export default function MyScreen(): ReactNode {
             <Scroll underTabs>
                 <IdentityCard user={useMe()} />
                 <VerificationNotice />
-                <ListRow card href="/history" before={<Icon name="clock-rotate-left" />} title={words.history} detail={trades} />
-                <ListRow card href="/settings" before={<Icon name="gear" />} title={words.settings} detail={words.settingsDetail} />
+                <ListRow
+                    card
+                    href="/history"
+                    before={<Icon name="clock-rotate-left" />}
+                    title={words.history}
+                    detail={trades}
+                />
+                <ListRow
+                    card
+                    href="/settings"
+                    before={<Icon name="gear" />}
+                    title={words.settings}
+                    detail={words.settingsDetail}
+                />
                 <PushHint />
                 <Type size="caption">{tabs.orders}</Type>
-                <Buttons>{summary?.orders.map(({ status, count }) => <Chip key={status} label={`${statuses[status]} ${formatCount(count)}`} />)}</Buttons>
-                <Group title={words.holdings} from={holdings} empty={words.noHoldings}>{holding => <HoldingRow holding={holding} href={`/companies/${holding.companyId}`} />}</Group>
+                <Buttons>
+                    {summary?.orders.map(({ status, count }) => (
+                        <Chip key={status} label={`${statuses[status]} ${formatCount(count)}`} />
+                    ))}
+                </Buttons>
+                <Group title={words.holdings} from={holdings} empty={words.noHoldings}>
+                    {holding => <HoldingRow holding={holding} href={`/companies/${holding.companyId}`} />}
+                </Group>
                 <SignOutButton />
             </Scroll>
         </Panel>

@@ -21,7 +21,9 @@ export default function OrdersScreen(): ReactNode {
     const contracts = useList("GET /contracts", { phase: "active", limit: 10 });
     const header = phase === "active" && Boolean(contracts.data?.length) && (
         <>
-            <Group title={words.activeContracts} from={contracts}>{contract => <ContractRow contract={contract} />}</Group>
+            <Group title={words.activeContracts} from={contracts}>
+                {contract => <ContractRow contract={contract} />}
+            </Group>
             <Type size="caption">{general.tabs.orders}</Type>
         </>
     );
@@ -30,7 +32,9 @@ export default function OrdersScreen(): ReactNode {
             <TabHeading icon="list-ul" title={general.tabs.orders}>
                 <Segments label={general.show} options={general.phases} value={phase} onChange={setPhase} />
             </TabHeading>
-            <PagedList from={orders} header={header} empty={words.noOrdersIn[phase]} emptyAction={<ToMarket />}>{order => <OrderRow card order={order} />}</PagedList>
+            <PagedList from={orders} header={header} empty={words.noOrdersIn[phase]} emptyAction={<ToMarket />}>
+                {order => <OrderRow card order={order} />}
+            </PagedList>
         </Panel>
     );
 }

@@ -19,7 +19,9 @@ export default function TalkScreen(): ReactNode {
             <TabHeading icon="comments" title={general.tabs.talk}>
                 <Segments label={general.show} options={general.phases} value={phase} onChange={setPhase} />
             </TabHeading>
-            <PagedList from={threads} empty={words.none[phase]}>{thread => <ThreadRow card thread={thread} />}</PagedList>
+            <PagedList from={threads} empty={words.none[phase]}>
+                {thread => <ThreadRow card thread={thread} />}
+            </PagedList>
         </Panel>
     );
 }

@@ -5,5 +5,9 @@ import { generalWords } from "@/words/general";
 import type { ReactNode } from "react";
 
 export default function ThreadScreen(): ReactNode {
-    return <DetailScreen route="GET /negotiations/:id" title={useWords(generalWords).tabs.talk}>{thread => <Thread key={thread.id} thread={thread} />}</DetailScreen>;
+    return (
+        <DetailScreen route="GET /negotiations/:id" title={useWords(generalWords).tabs.talk}>
+            {thread => <Thread key={thread.id} thread={thread} />}
+        </DetailScreen>
+    );
 }

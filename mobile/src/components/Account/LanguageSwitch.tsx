@@ -4,5 +4,12 @@ import type { ReactNode } from "react";
 import { Segments } from "../Segments";
 
 export function LanguageSwitch(): ReactNode {
-    return <Segments label={useWords(accountWords).language} options={{ en: "English", ko: "한국어" }} value={useLanguage()} onChange={language => usePreferences.setState({ language })} />;
+    return (
+        <Segments
+            label={useWords(accountWords).language}
+            options={{ en: "English", ko: "한국어" }}
+            value={useLanguage()}
+            onChange={language => usePreferences.setState({ language })}
+        />
+    );
 }

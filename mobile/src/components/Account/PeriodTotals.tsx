@@ -32,10 +32,19 @@ export function PeriodTotals(): ReactNode {
     return (
         <>
             <Segments label={words.totals} options={words.periods} value={period} onChange={setPeriod} />
-            <Group title={words.totals} from={{ ...summary, data: summary.data && addUp(summary.data.months, { month: time.month, half, year }[period]) }} empty={words.noTrades}>
+            <Group
+                title={words.totals}
+                from={{
+                    ...summary,
+                    data: summary.data && addUp(summary.data.months, { month: time.month, half, year }[period]),
+                }}
+                empty={words.noTrades}
+            >
                 {({ id, trades, bought, sold }) => (
                     <>
-                        <ListRow title={id}><Type size="caption">{words.trades(trades)}</Type></ListRow>
+                        <ListRow title={id}>
+                            <Type size="caption">{words.trades(trades)}</Type>
+                        </ListRow>
                         <Fact label={words.bought} value={formatWon(bought)} />
                         <Fact label={words.sold} value={formatWon(sold)} />
                     </>

@@ -20,7 +20,12 @@ export function Preferences(): ReactNode {
             title={words.changePassword}
             fields={{
                 currentPassword: { label: words.currentPassword, read: fields.password, kind: "password" },
-                newPassword: { label: words.newPassword, hint: words.passwordHint, read: fields.newPassword, kind: "newPassword" },
+                newPassword: {
+                    label: words.newPassword,
+                    hint: words.passwordHint,
+                    read: fields.newPassword,
+                    kind: "newPassword",
+                },
             }}
             input={values => values}
             action={words.changePassword}
@@ -32,7 +37,12 @@ export function Preferences(): ReactNode {
             <Type size="caption">{words.language}</Type>
             <LanguageSwitch />
             <Type size="caption">{words.theme}</Type>
-            <Segments label={words.theme} options={words.themes} value={chosen} onChange={theme => usePreferences.setState({ theme })} />
+            <Segments
+                label={words.theme}
+                options={words.themes}
+                value={chosen}
+                onChange={theme => usePreferences.setState({ theme })}
+            />
             <Button writes icon="key" label={words.changePassword} onPress={() => present(changing)} />
         </>
     );

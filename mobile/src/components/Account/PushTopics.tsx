@@ -14,10 +14,19 @@ export function PushTopics(): ReactNode {
     const muted = useMe().mutedTopics;
     const isOffline = useIsOffline();
     const { write } = useWrite();
-    const set = (topic: PushTopic, isOn: boolean): void => write("PATCH /me", { mutedTopics: isOn ? muted.filter(other => other !== topic) : [...muted, topic] }, { onDone: updateMe });
+    const set = (topic: PushTopic, isOn: boolean): void =>
+        write(
+            "PATCH /me",
+            { mutedTopics: isOn ? muted.filter(other => other !== topic) : [...muted, topic] },
+            { onDone: updateMe },
+        );
     return (
         <Group title={words.notifications} from={[...PUSH_TOPICS]}>
-            {topic => <CheckRow isChecked={!muted.includes(topic)} disabled={isOffline} onChange={isOn => set(topic, isOn)}><Type>{words.topics[topic]}</Type></CheckRow>}
+            {topic => (
+                <CheckRow isChecked={!muted.includes(topic)} disabled={isOffline} onChange={isOn => set(topic, isOn)}>
+                    <Type>{words.topics[topic]}</Type>
+                </CheckRow>
+            )}
         </Group>
     );
 }

@@ -19,17 +19,29 @@ export function SignInCard(): ReactNode {
     const words = useWords(accountWords);
     const [door, setDoor] = useState<"sign-in" | "sign-up">("sign-in");
     const password: FieldSpec<string> =
-        door === "sign-in" ? { label: words.password, read: fields.password, kind: "password" } : { label: words.password, hint: words.passwordHint, read: fields.newPassword, kind: "newPassword" };
+        door === "sign-in"
+            ? { label: words.password, read: fields.password, kind: "password" }
+            : { label: words.password, hint: words.passwordHint, read: fields.newPassword, kind: "newPassword" };
     const enter = (tokens: Tokens): Promise<void> => {
         if (door === "sign-up") headFor("/verify");
         return beginSession(tokens);
     };
     return (
         <Card style={styles.card}>
-            <Type size="title" role="heading" centred>{general.appName}</Type>
-            <Type size="caption" centred>{words.tagline}</Type>
+            <Type size="title" role="heading" centred>
+                {general.appName}
+            </Type>
+            <Type size="caption" centred>
+                {words.tagline}
+            </Type>
             <Segments label={general.show} options={words.doors} value={door} onChange={setDoor} />
-            <WriteForm route={`POST /auth/${door}`} fields={{ email: { label: words.email, read: fields.email, kind: "email" }, password }} input={values => values} action={words.doors[door]} onDone={enter} />
+            <WriteForm
+                route={`POST /auth/${door}`}
+                fields={{ email: { label: words.email, read: fields.email, kind: "email" }, password }}
+                input={values => values}
+                action={words.doors[door]}
+                onDone={enter}
+            />
         </Card>
     );
 }

@@ -16,7 +16,10 @@ export function VerificationNotice(): ReactNode {
     const isMyTurn = verification === "rejected" || !legalName;
     return (
         <Card urgent={isMyTurn}>
-            <ListRow title={words.verification[verification]} detail={rejectionReason ?? (legalName ? words.beingChecked : words.needsDetails)} />
+            <ListRow
+                title={words.verification[verification]}
+                detail={rejectionReason ?? (legalName ? words.beingChecked : words.needsDetails)}
+            />
             {isMyTurn && <Button primary label={words.enterDetails} onPress={() => router.push("/verify")} />}
         </Card>
     );
@@ -25,5 +28,10 @@ export function VerificationNotice(): ReactNode {
 /** Takes a trading step, or says why an unverified investor cannot. */
 export function ifVerified(step: () => void): void {
     if (useSession.getState().user?.verification === "verified") step();
-    else present(<Dialog title={wordsOf(accountWords).verify}><VerificationNotice /></Dialog>);
+    else
+        present(
+            <Dialog title={wordsOf(accountWords).verify}>
+                <VerificationNotice />
+            </Dialog>,
+        );
 }

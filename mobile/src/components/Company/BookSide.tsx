@@ -17,16 +17,37 @@ export function BookSide({ companyId, side }: { companyId: string; side: Side })
     const words = useWords(marketWords);
     const talk = useWords(talkWords);
     const book = useList("GET /companies/:id/book", { id: companyId, side, limit: 10 });
-    const propose = (order: BookRow): void => ifVerified(() => present(<ProposalSheet to={{ orderId: order.id }} companyId={companyId} order={order} mySide={oppositeSide(side)} />));
+    const propose = (order: BookRow): void =>
+        ifVerified(() =>
+            present(
+                <ProposalSheet to={{ orderId: order.id }} companyId={companyId} order={order} mySide={oppositeSide(side)} />,
+            ),
+        );
     return (
         <Group title={words.book[side]} from={book} empty={words.emptyBook}>
             {order => (
                 <ListRow
                     href={order.isMine ? `/orders/${order.id}` : undefined}
                     title={<SideAndTerms side={side} terms={{ price: order.price, quantity: order.remaining }} />}
-                    detail={[order.status === "suspended" && words.statuses.suspended, order.initials, words.lot(order.minLot), order.note].filter(Boolean).join(" · ")}
+                    detail={[
+                        order.status === "suspended" && words.statuses.suspended,
+                        order.initials,
+                        words.lot(order.minLot),
+                        order.note,
+                    ]
+                        .filter(Boolean)
+                        .join(" · ")}
                 >
-                    {order.isMine ? <Chip label={words.mine} /> : <Button writes label={talk.propose} disabled={order.status === "suspended"} onPress={() => propose(order)} />}
+                    {order.isMine ? (
+                        <Chip label={words.mine} />
+                    ) : (
+                        <Button
+                            writes
+                            label={talk.propose}
+                            disabled={order.status === "suspended"}
+                            onPress={() => propose(order)}
+                        />
+                    )}
                 </ListRow>
             )}
         </Group>

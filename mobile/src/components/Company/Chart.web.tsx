@@ -17,6 +17,12 @@ export class Chart extends Component<ChartProps> {
     }
 
     render(): ReactNode {
-        return !this.state.hasFailed && <Suspense><PriceLine {...this.props} /></Suspense>;
+        return (
+            !this.state.hasFailed && (
+                <Suspense>
+                    <PriceLine {...this.props} />
+                </Suspense>
+            )
+        );
     }
 }

@@ -27,7 +27,19 @@ export function CompanyView({ company }: { company: Company }): ReactNode {
     useLiveCompanies([company]);
     return (
         <>
-            <BackHeading title={company.name} subtitle={company.sector} corner={<IconButton icon="star" tone={isWatched ? "turn" : "muted"} label={isWatched ? words.unwatch : words.watch} disabled={isOffline} onPress={toggleWatch} />} />
+            <BackHeading
+                title={company.name}
+                subtitle={company.sector}
+                corner={
+                    <IconButton
+                        icon="star"
+                        tone={isWatched ? "turn" : "muted"}
+                        label={isWatched ? words.unwatch : words.watch}
+                        disabled={isOffline}
+                        onPress={toggleWatch}
+                    />
+                }
+            />
             <Scroll>
                 <PriceCard company={company} />
                 <BookSide companyId={id} side="sell" />
@@ -36,7 +48,13 @@ export function CompanyView({ company }: { company: Company }): ReactNode {
             </Scroll>
             <Band at="bottom">
                 {isSuspended && <Note tone="turn" text={words.suspended} />}
-                <Button primary writes label={words.placeOrder} disabled={isSuspended} onPress={() => ifVerified(() => router.push(`/companies/${id}/order`))} />
+                <Button
+                    primary
+                    writes
+                    label={words.placeOrder}
+                    disabled={isSuspended}
+                    onPress={() => ifVerified(() => router.push(`/companies/${id}/order`))}
+                />
             </Band>
         </>
     );

@@ -22,7 +22,12 @@ export function PriceCard({ company: { id, lastPrice, prevClose } }: { company: 
     const { accent } = usePalette();
     const points = useRead("GET /companies/:id/chart", { id }).data?.items ?? [];
     const [width, setWidth] = useState(0);
-    if (lastPrice === null) return <Card><Empty text={words.noPrices} /></Card>;
+    if (lastPrice === null)
+        return (
+            <Card>
+                <Empty text={words.noPrices} />
+            </Card>
+        );
     const prices = [lastPrice, ...points.map(point => point.price)];
     const [low, high] = [Math.min(...prices), Math.max(...prices)];
     return (
@@ -32,10 +37,21 @@ export function PriceCard({ company: { id, lastPrice, prevClose } }: { company: 
                 <Change price={lastPrice} from={prevClose} />
             </Row>
             <Type size="caption">{words.range(low, high)}</Type>
-            <View role="img" aria-label={words.chart(low, high)} style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+            <View
+                role="img"
+                aria-label={words.chart(low, high)}
+                style={styles.chart}
+                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            >
                 {width > 0 && points.length > 0 && <Chart spots={plot(points, width)} width={width} color={accent} />}
             </View>
-            <Row spread>{[points[0], points.at(-1)].map((point, end) => <Type key={end} size="tiny">{point ? time.date(seoulDay(point.at)) : " "}</Type>)}</Row>
+            <Row spread>
+                {[points[0], points.at(-1)].map((point, end) => (
+                    <Type key={end} size="tiny">
+                        {point ? time.date(seoulDay(point.at)) : " "}
+                    </Type>
+                ))}
+            </Row>
         </Card>
     );
 }

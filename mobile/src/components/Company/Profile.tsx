@@ -26,7 +26,9 @@ export function Profile({ company }: { company: Company }): ReactNode {
                 <Fact label={words.tickSize} value={formatWon(company.tickSize)} />
             </Card>
             <Group title={words.disclosures} from={disclosures} empty={words.noDisclosures}>
-                {({ title, body, publishedAt }) => <ListRow title={title} detail={`${time.date(seoulDay(publishedAt))}\n${body}`} />}
+                {({ title, body, publishedAt }) => (
+                    <ListRow title={title} detail={`${time.date(seoulDay(publishedAt))}\n${body}`} />
+                )}
             </Group>
         </>
     );

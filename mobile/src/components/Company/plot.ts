@@ -16,6 +16,12 @@ function spread(values: number[], length: number): number[] {
 }
 
 export function plot(points: PricePoint[], width: number): ChartProps["spots"] {
-    const heights = spread(points.map(point => -point.price), CHART_HEIGHT);
-    return spread(points.map(point => Date.parse(point.at)), width).map((x, index) => ({ x, y: heights[index]! }));
+    const heights = spread(
+        points.map(point => -point.price),
+        CHART_HEIGHT,
+    );
+    return spread(
+        points.map(point => Date.parse(point.at)),
+        width,
+    ).map((x, index) => ({ x, y: heights[index]! }));
 }

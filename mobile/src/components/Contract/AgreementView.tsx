@@ -32,7 +32,11 @@ export function AgreementView({ contract }: { contract: Contract }): ReactNode {
                 <Loaded from={agreement}>
                     {text => (
                         <>
-                            <Card>{text[language].particulars.map(particular => <Fact key={particular.label} {...particular} />)}</Card>
+                            <Card>
+                                {text[language].particulars.map(particular => (
+                                    <Fact key={particular.label} {...particular} />
+                                ))}
+                            </Card>
                             {text[language].clauses.map(({ heading, body }) => (
                                 <View key={heading}>
                                     <Type size="strong">{heading}</Type>
@@ -46,10 +50,22 @@ export function AgreementView({ contract }: { contract: Contract }): ReactNode {
             </Scroll>
             <Band at="bottom">
                 {agreementHash && contract.state === "awaiting_confirmation" && !contract[`${party}Confirmed`] && (
-                    <WriteForm route="POST /contracts/:id/confirm" input={() => ({ id, agreementHash })} action={words.agree} onDone={() => router.dismissTo(`/contracts/${id}`)} />
+                    <WriteForm
+                        route="POST /contracts/:id/confirm"
+                        input={() => ({ id, agreementHash })}
+                        action={words.agree}
+                        onDone={() => router.dismissTo(`/contracts/${id}`)}
+                    />
                 )}
                 {contract.buyerConfirmed && contract.sellerConfirmed && (
-                    <Button writes icon="file-pdf" label={words.savePdf} onPress={() => download("GET /contracts/:id/agreement.pdf", { id }, `agreement-${contract.paymentRef}.pdf`)} />
+                    <Button
+                        writes
+                        icon="file-pdf"
+                        label={words.savePdf}
+                        onPress={() =>
+                            download("GET /contracts/:id/agreement.pdf", { id }, `agreement-${contract.paymentRef}.pdf`)
+                        }
+                    />
                 )}
             </Band>
         </>

@@ -17,13 +17,28 @@ export function Cancellation({ contract, party }: PartyView): ReactNode {
     const { write, isBusy } = useWrite();
     if (!canCancelTogether(contract)) return null;
     const label = asker ? words.agreeToCancel : words.askToCancel;
-    const cancel = (): void => present(<WriteDialog route="POST /contracts/:id/cancel" input={() => ({ id })} title={label} explanation={words.cancelExplanation} action={label} />);
+    const cancel = (): void =>
+        present(
+            <WriteDialog
+                route="POST /contracts/:id/cancel"
+                input={() => ({ id })}
+                title={label}
+                explanation={words.cancelExplanation}
+                action={label}
+            />,
+        );
     if (!asker) return <Button writes danger label={label} onPress={cancel} />;
     return (
         <Card urgent={asker !== party}>
             <Type size="strong">{asker === party ? words.youAsked : words.theyAsked}</Type>
             <Buttons>
-                <Button grow writes label={words.keep} disabled={isBusy} onPress={() => write("DELETE /contracts/:id/cancel", { id })} />
+                <Button
+                    grow
+                    writes
+                    label={words.keep}
+                    disabled={isBusy}
+                    onPress={() => write("DELETE /contracts/:id/cancel", { id })}
+                />
                 {asker !== party && <Button grow writes danger label={label} onPress={cancel} />}
             </Buttons>
         </Card>

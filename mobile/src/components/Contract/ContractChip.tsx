@@ -5,5 +5,10 @@ import type { ReactNode } from "react";
 import { Chip } from "../Chip";
 
 export function ContractChip({ state, isMyTurn }: { state: ContractState; isMyTurn?: boolean }): ReactNode {
-    return <Chip label={useWords(contractWords).states[state]} tone={state === "settled" ? "done" : isMyTurn ? "turn" : undefined} />;
+    return (
+        <Chip
+            label={useWords(contractWords).states[state]}
+            tone={state === "settled" ? "done" : isMyTurn ? "turn" : undefined}
+        />
+    );
 }

@@ -14,7 +14,12 @@ export function ContractRow({ contract, card }: { contract: Contract; card?: boo
     const time = useWords(timeWords);
     const party = partyOf(contract, useMe().id);
     return (
-        <ListRow card={card} href={`/contracts/${contract.id}`} title={contract.companyName} detail={<SideAndTerms side={party === "buyer" ? "buy" : "sell"} terms={contract} />}>
+        <ListRow
+            card={card}
+            href={`/contracts/${contract.id}`}
+            title={contract.companyName}
+            detail={<SideAndTerms side={party === "buyer" ? "buy" : "sell"} terms={contract} />}
+        >
             <Trailing>
                 <Type size="tiny">{time.date(seoulDay(contract.settledAt ?? contract.createdAt))}</Type>
                 <ContractChip state={contract.state} isMyTurn={partiesToAct(contract).includes(party)} />

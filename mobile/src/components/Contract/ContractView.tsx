@@ -35,13 +35,19 @@ export function ContractView({ contract }: { contract: Contract }): ReactNode {
     const view = { contract, party };
     return (
         <>
-            <BackHeading title={words.contract} subtitle={`${contract.companyName} · ${contract.shareClass}`} after={<ContractChip state={state} isMyTurn={partiesToAct(contract).includes(party)} />} />
+            <BackHeading
+                title={words.contract}
+                subtitle={`${contract.companyName} · ${contract.shareClass}`}
+                after={<ContractChip state={state} isMyTurn={partiesToAct(contract).includes(party)} />}
+            />
             <Scroll>
                 <TermsCard {...view} />
                 {cancelRequestedBy && <Cancellation {...view} />}
                 {isActive(state) ? <NextStep {...view} /> : <Outcome {...view} />}
                 <Progress contract={contract} />
-                <Group title={words.deposits} from={deposits}>{deposit => <DepositRow deposit={deposit} />}</Group>
+                <Group title={words.deposits} from={deposits}>
+                    {deposit => <DepositRow deposit={deposit} />}
+                </Group>
                 {party === "buyer" && isActive(state) && <ReceivingAccount contract={contract} />}
                 <TaxEstimate contract={contract} />
                 <MyReports id={negotiationId} />
@@ -49,7 +55,11 @@ export function ContractView({ contract }: { contract: Contract }): ReactNode {
             </Scroll>
             <Band at="bottom">
                 <Buttons>
-                    <Button grow label={general.tabs.talk} onPress={() => router.navigate(`/talk/${negotiationId}`, { dangerouslySingular: true })} />
+                    <Button
+                        grow
+                        label={general.tabs.talk}
+                        onPress={() => router.navigate(`/talk/${negotiationId}`, { dangerouslySingular: true })}
+                    />
                     <Button grow label={words.agreement} onPress={() => router.push(`/contracts/${id}/agreement`)} />
                     <Button grow writes label={words.problem} onPress={() => present(<ReportDialog id={negotiationId} />)} />
                 </Buttons>

@@ -9,5 +9,9 @@ import { Chip } from "../Chip";
 export function Countdown({ deadline, urgent }: { deadline: Instant; urgent?: boolean }): ReactNode {
     const time = useWords(timeWords);
     const now = useServerNow(1000);
-    return <View role="timer"><Chip label={time.timeLeft(deadline, now)} tone={urgent ? "turn" : undefined} /></View>;
+    return (
+        <View role="timer">
+            <Chip label={time.timeLeft(deadline, now)} tone={urgent ? "turn" : undefined} />
+        </View>
+    );
 }

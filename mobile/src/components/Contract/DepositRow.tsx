@@ -8,5 +8,12 @@ import { ListRow } from "../ListRow";
 export function DepositRow({ deposit, children }: PropsWithChildren<{ deposit: Deposit }>): ReactNode {
     const words = useWords(contractWords);
     const time = useWords(timeWords);
-    return <ListRow title={formatWon(deposit.amount)} detail={`${deposit.reversesId ? words.reversal : deposit.depositorName} · ${time.moment(deposit.at)}`}>{children}</ListRow>;
+    return (
+        <ListRow
+            title={formatWon(deposit.amount)}
+            detail={`${deposit.reversesId ? words.reversal : deposit.depositorName} · ${time.moment(deposit.at)}`}
+        >
+            {children}
+        </ListRow>
+    );
 }

@@ -23,11 +23,22 @@ export function NextStep({ contract, party }: PartyView): ReactNode {
     return (
         <Card urgent={isMyTurn}>
             <Row spread>
-                <Type size="strong" role="heading" aria-level={2}>{title}</Type>
+                <Type size="strong" role="heading" aria-level={2}>
+                    {title}
+                </Type>
                 {isTimed && <Countdown deadline={contract.deadline} urgent={isMyTurn} />}
             </Row>
-            <Type size="caption">{isTimed ? `${words.by(time.deadline(contract.deadline))}. ${explanation}` : explanation}</Type>
-            {stage === "confirm" && <Button primary writes label={words.confirm} onPress={() => router.push(`/contracts/${contract.id}/agreement`)} />}
+            <Type size="caption">
+                {isTimed ? `${words.by(time.deadline(contract.deadline))}. ${explanation}` : explanation}
+            </Type>
+            {stage === "confirm" && (
+                <Button
+                    primary
+                    writes
+                    label={words.confirm}
+                    onPress={() => router.push(`/contracts/${contract.id}/agreement`)}
+                />
+            )}
             {reportableStep(contract.state)?.party === party && <TransferInstruction contract={contract} party={party} />}
             <MoneyOut contract={contract} party={party} />
         </Card>

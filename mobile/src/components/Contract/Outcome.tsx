@@ -17,15 +17,28 @@ export function Outcome({ contract, party }: { contract: Contract; party?: Party
     const general = useWords(generalWords);
     const words = useWords(contractWords);
     const lines = reason
-        ? [defaulters.length > 0 && words.missedBy(defaulters.map(role => general.parties[role]).join(", ")), words.sharesReturned, contract.received === 0 && words.nothingPaid]
+        ? [
+              defaulters.length > 0 && words.missedBy(defaulters.map(role => general.parties[role]).join(", ")),
+              words.sharesReturned,
+              contract.received === 0 && words.nothingPaid,
+          ]
         : [party && words.settled[party](contract.quantity)];
     return (
         <Card>
             <Row>
                 {reason ? <Icon name="circle-xmark" tone="danger" /> : <Icon name="circle-check" tone="done" />}
-                <Type size="strong">{reason ? wordStep("contract_failed", { reason }, language) : wordStep("contract_settled", null, language)}</Type>
+                <Type size="strong">
+                    {reason ? wordStep("contract_failed", { reason }, language) : wordStep("contract_settled", null, language)}
+                </Type>
             </Row>
-            {lines.map(line => line && <Type key={line} size="caption">{line}</Type>)}
+            {lines.map(
+                line =>
+                    line && (
+                        <Type key={line} size="caption">
+                            {line}
+                        </Type>
+                    ),
+            )}
             <MoneyOut contract={contract} party={reason ? undefined : party} />
         </Card>
     );

@@ -9,7 +9,11 @@ import { Icon } from "../Icon";
 import { Row } from "../Row";
 import { Type } from "../Type";
 
-const MARKS = { done: { name: "circle-check", tone: "done" }, now: { name: "circle-dot", tone: "turn" }, later: { name: "circle-minus", tone: "muted" } } as const;
+const MARKS = {
+    done: { name: "circle-check", tone: "done" },
+    now: { name: "circle-dot", tone: "turn" },
+    later: { name: "circle-minus", tone: "muted" },
+} as const;
 
 export function Progress({ contract }: { contract: Contract }): ReactNode {
     const { state, sharesReport, settledAt } = contract;
@@ -29,8 +33,12 @@ export function Progress({ contract }: { contract: Contract }): ReactNode {
                 const mark = at ? "done" : isDue ? "now" : "later";
                 return (
                     <Row key={label}>
-                        <View role="img" aria-label={`${label}: ${words.stepStates[mark]}`}><Icon {...MARKS[mark]} size={14} /></View>
-                        <Type fill size={mark === "now" ? "strong" : "body"} tone={mark === "later" ? "muted" : "text"}>{label}</Type>
+                        <View role="img" aria-label={`${label}: ${words.stepStates[mark]}`}>
+                            <Icon {...MARKS[mark]} size={14} />
+                        </View>
+                        <Type fill size={mark === "now" ? "strong" : "body"} tone={mark === "later" ? "muted" : "text"}>
+                            {label}
+                        </Type>
                         {at && <Type size="caption">{time.moment(at)}</Type>}
                     </Row>
                 );

@@ -9,7 +9,11 @@ import { Card } from "../Card";
 import { WriteDialog } from "../Form/WriteDialog";
 import { ListRow } from "../ListRow";
 
-export function ReceivingAccount({ contract: { id, state, securitiesAccount: account, sharesReport } }: { contract: Contract }): ReactNode {
+export function ReceivingAccount({
+    contract: { id, state, securitiesAccount: account, sharesReport },
+}: {
+    contract: Contract;
+}): ReactNode {
     const general = useWords(generalWords);
     const words = useWords(contractWords);
     const isInUse = state === "paid" && Boolean(account ?? sharesReport);
@@ -27,7 +31,10 @@ export function ReceivingAccount({ contract: { id, state, securitiesAccount: acc
     );
     return (
         <Card>
-            <ListRow title={words.securitiesAccount} detail={account ? `${account.broker} ${account.number}` : words.noSecuritiesAccount.buyer} />
+            <ListRow
+                title={words.securitiesAccount}
+                detail={account ? `${account.broker} ${account.number}` : words.noSecuritiesAccount.buyer}
+            />
             {!isInUse && <Button writes label={words.setAccount} onPress={() => present(editing)} />}
         </Card>
     );

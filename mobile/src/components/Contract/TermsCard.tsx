@@ -26,7 +26,14 @@ export function TermsCard({ contract, party }: { contract: Contract; party?: Par
                 <Type size="caption">{general.spoken(contract.amount)}</Type>
             </Row>
             <Row wrap>
-                {PARTIES.map(role => <Type key={role} size="caption">{general.parties[role]} <Type size="caption" tone="text">{contract[`${role}Name`]}</Type></Type>)}
+                {PARTIES.map(role => (
+                    <Type key={role} size="caption">
+                        {general.parties[role]}{" "}
+                        <Type size="caption" tone="text">
+                            {contract[`${role}Name`]}
+                        </Type>
+                    </Type>
+                ))}
             </Row>
         </Card>
     );

@@ -18,21 +18,45 @@ export function TransferInstruction({ contract, party }: PartyView): ReactNode {
     const words = useWords(contractWords);
     const report = party === "buyer" ? contract.paymentReport : contract.sharesReport;
     const owed = outstanding(contract);
-    const facts = party === "buyer" ? { [general.total]: formatWon(contract.amount), [words.reference]: paymentRef } : { [general.quantity]: formatCount(quantity), [words.recipient]: buyerName };
-    const reporting = <WriteDialog route="POST /contracts/:id/report-sent" input={() => ({ id })} title={words.sent[party]} facts={facts} explanation={words.sentExplanation} action={words.sentAction} />;
+    const facts =
+        party === "buyer"
+            ? { [general.total]: formatWon(contract.amount), [words.reference]: paymentRef }
+            : { [general.quantity]: formatCount(quantity), [words.recipient]: buyerName };
+    const reporting = (
+        <WriteDialog
+            route="POST /contracts/:id/report-sent"
+            input={() => ({ id })}
+            title={words.sent[party]}
+            facts={facts}
+            explanation={words.sentExplanation}
+            action={words.sentAction}
+        />
+    );
     return (
         <>
             <Rule />
             {party === "buyer" ? (
                 <>
                     <CopyRow label={words.settlementAccount} value={contract.settlementAccount!} />
-                    <CopyRow label={words.stillToPay} value={[formatWon(owed), general.spoken(owed)].filter(Boolean).join(" · ")} copied={String(owed)} />
+                    <CopyRow
+                        label={words.stillToPay}
+                        value={[formatWon(owed), general.spoken(owed)].filter(Boolean).join(" · ")}
+                        copied={String(owed)}
+                    />
                     <CopyRow large label={words.reference} value={paymentRef} />
                 </>
             ) : (
                 <>
                     <CopyRow label={words.recipient} value={buyerName} />
-                    {account ? <CopyRow label={words.securitiesAccount} value={`${account.broker} ${account.number}`} copied={account.number} /> : <Note text={words.noSecuritiesAccount.seller} />}
+                    {account ? (
+                        <CopyRow
+                            label={words.securitiesAccount}
+                            value={`${account.broker} ${account.number}`}
+                            copied={account.number}
+                        />
+                    ) : (
+                        <Note text={words.noSecuritiesAccount.seller} />
+                    )}
                     <CopyRow large label={general.quantity} value={formatCount(quantity)} copied={String(quantity)} />
                 </>
             )}

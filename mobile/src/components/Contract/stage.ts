@@ -16,6 +16,7 @@ export function partyOf(contract: Contract, userId: string): Party {
 export function stageOf({ contract, party }: PartyView): Stage {
     const isMyTurn = partiesToAct(contract).includes(party);
     if (contract.state === "awaiting_confirmation") return isMyTurn ? "confirm" : "awaitConfirmation";
-    if (contract.state === "awaiting_settlement") return party === "seller" ? "awaitPayment" : isMyTurn ? "pay" : "paymentReported";
+    if (contract.state === "awaiting_settlement")
+        return party === "seller" ? "awaitPayment" : isMyTurn ? "pay" : "paymentReported";
     return party === "buyer" ? "awaitShares" : isMyTurn ? "deliver" : "sharesReported";
 }

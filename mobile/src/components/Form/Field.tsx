@@ -24,7 +24,10 @@ export interface FieldProps extends Omit<TextBoxProps, "label"> {
 }
 
 export function Field({ control, name, spec: { label, hint, kind }, ...props }: FieldProps): ReactNode {
-    const { field: { value, onChange, ref }, fieldState: { error } } = useController({ control, name });
+    const {
+        field: { value, onChange, ref },
+        fieldState: { error },
+    } = useController({ control, name });
     return (
         <View style={styles.field}>
             <Type size="caption">{hint ? `${label} · ${hint}` : label}</Type>

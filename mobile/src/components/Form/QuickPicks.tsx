@@ -5,11 +5,19 @@ import { Row } from "../Row";
 import { Tappable } from "../Tappable";
 import type { FieldProps } from "./Field";
 
-export function QuickPicks({ control, name, options }: FieldProps & { options: { label: string; value: string }[] }): ReactNode {
+export function QuickPicks({
+    control,
+    name,
+    options,
+}: FieldProps & { options: { label: string; value: string }[] }): ReactNode {
     const { onChange } = useController({ control, name }).field;
     return (
         <Row wrap>
-            {options.map(({ label, value }) => <Tappable key={label} onPress={() => onChange(value)}><Chip label={label} /></Tappable>)}
+            {options.map(({ label, value }) => (
+                <Tappable key={label} onPress={() => onChange(value)}>
+                    <Chip label={label} />
+                </Tappable>
+            ))}
         </Row>
     );
 }

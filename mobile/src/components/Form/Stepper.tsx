@@ -22,14 +22,28 @@ export function Stepper({ step, most = MAX_AMOUNT, picks, ...props }: Props): Re
     const { value, onChange } = useController({ control: props.control, name: props.name }).field;
     const steps = (parseWholeNumber(value) ?? 0) / step;
     const moveTo = (count: number): void => onChange(formatCount(Math.min(Math.max(count, 1) * step, most)));
-    const options = Object.entries(picks ?? {}).flatMap(([name, pick]) => (pick ? [{ label: `${name} ${formatCount(pick)}`, value: formatCount(pick) }] : []));
+    const options = Object.entries(picks ?? {}).flatMap(([name, pick]) =>
+        pick ? [{ label: `${name} ${formatCount(pick)}`, value: formatCount(pick) }] : [],
+    );
     return (
         <View>
             <Field
                 {...props}
                 style={styles.figure}
-                before={<IconButton icon="minus" label={words.lower(props.spec.label)} onPress={() => moveTo(Math.ceil(steps) - 1)} />}
-                after={<IconButton icon="plus" label={words.raise(props.spec.label)} onPress={() => moveTo(Math.floor(steps) + 1)} />}
+                before={
+                    <IconButton
+                        icon="minus"
+                        label={words.lower(props.spec.label)}
+                        onPress={() => moveTo(Math.ceil(steps) - 1)}
+                    />
+                }
+                after={
+                    <IconButton
+                        icon="plus"
+                        label={words.raise(props.spec.label)}
+                        onPress={() => moveTo(Math.floor(steps) + 1)}
+                    />
+                }
             />
             <QuickPicks {...props} options={options} />
         </View>

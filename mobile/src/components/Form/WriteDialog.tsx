@@ -15,14 +15,27 @@ interface Props<Name extends WriteRoute, Fields extends Specs> extends WriteForm
     explanation?: string;
 }
 
-export function WriteDialog<Name extends WriteRoute, Fields extends Specs>({ title, facts, explanation, children, onDone, ...form }: PropsWithChildren<Props<Name, Fields>>): ReactNode {
+export function WriteDialog<Name extends WriteRoute, Fields extends Specs>({
+    title,
+    facts,
+    explanation,
+    children,
+    onDone,
+    ...form
+}: PropsWithChildren<Props<Name, Fields>>): ReactNode {
     const finish = (answer: RouteAnswer<Name>): void => {
         dismiss();
         onDone?.(answer);
     };
     return (
         <Dialog title={title}>
-            {facts && <Card>{Object.entries(facts).map(([label, value]) => <Fact key={label} size="strong" label={label} value={value} />)}</Card>}
+            {facts && (
+                <Card>
+                    {Object.entries(facts).map(([label, value]) => (
+                        <Fact key={label} size="strong" label={label} value={value} />
+                    ))}
+                </Card>
+            )}
             {children}
             {explanation !== undefined && <Type tone="muted">{explanation}</Type>}
             <WriteForm {...form} onDone={finish} />

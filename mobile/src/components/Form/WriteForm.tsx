@@ -22,17 +22,28 @@ export interface WriteFormProps<Name extends WriteRoute, Fields extends Specs> e
 }
 
 /** Fields declared as data, and the button that sends them to a route. */
-export function WriteForm<Name extends WriteRoute, Fields extends Specs>({ route, fields, input, action, warn, blocked, onDone }: WriteFormProps<Name, Fields>): ReactNode {
+export function WriteForm<Name extends WriteRoute, Fields extends Specs>({
+    route,
+    fields,
+    input,
+    action,
+    warn,
+    blocked,
+    onDone,
+}: WriteFormProps<Name, Fields>): ReactNode {
     const words = useWords(generalWords);
     const form = useTypedForm(fields ?? ({} as Fields));
     const typed = useWatch({ control: form.control });
     const { write, isBusy } = useWrite();
     const obstacle = useIsOffline() && !route.includes("/auth/") ? words.needsConnection : blocked;
     const warning = warn?.(typed as Record<keyof Fields, string>);
-    const send = (): void => form.submit(values => obstacle ?? write(route, input(values), { onDone, onRefused: form.showRefusal }));
+    const send = (): void =>
+        form.submit(values => obstacle ?? write(route, input(values), { onDone, onRefused: form.showRefusal }));
     return (
         <>
-            {Object.keys(fields ?? {}).map(name => <Field key={name} {...form.field(name)} onSubmitEditing={send} />)}
+            {Object.keys(fields ?? {}).map(name => (
+                <Field key={name} {...form.field(name)} onSubmitEditing={send} />
+            ))}
             {[warning, obstacle].map(text => text !== undefined && <Note key={text} tone="turn" text={text} />)}
             {form.refusal && <Note tone="danger" text={form.refusal.detail} />}
             <Button primary label={action} disabled={isBusy || obstacle !== undefined} onPress={send} />

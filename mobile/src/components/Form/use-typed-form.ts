@@ -30,7 +30,10 @@ export function optional<Value>(read: FieldReader<Value>): FieldReader<Value | n
 }
 
 /** A form of text fields, read and checked by the same rules as the server's. `check` is a rule over several fields. */
-export function useTypedForm<Fields extends Specs>(specs: Fields, check?: (values: ValuesOf<Fields>) => Refusal | undefined): TypedForm<Fields> {
+export function useTypedForm<Fields extends Specs>(
+    specs: Fields,
+    check?: (values: ValuesOf<Fields>) => Refusal | undefined,
+): TypedForm<Fields> {
     const language = useLanguage();
     const [refusal, setRefusal] = useState<Problem>();
     const { control, handleSubmit, setError } = useForm<Typed, unknown, Record<string, unknown>>({
@@ -42,7 +45,12 @@ export function useTypedForm<Fields extends Specs>(specs: Fields, check?: (value
             const broken = unread.length === 0 ? check?.(values as ValuesOf<Fields>) : undefined;
             if (broken) unread.push([broken.field!, broken]);
             if (unread.length === 0) return { values, errors: {} };
-            return { values: {}, errors: Object.fromEntries(unread.map(([name, { code, detail }]) => [name, { type: code, message: detail[language] }])) };
+            return {
+                values: {},
+                errors: Object.fromEntries(
+                    unread.map(([name, { code, detail }]) => [name, { type: code, message: detail[language] }]),
+                ),
+            };
         },
     });
     return {
@@ -53,6 +61,9 @@ export function useTypedForm<Fields extends Specs>(specs: Fields, check?: (value
             setRefusal(undefined);
             void handleSubmit(values => onValid(values as ValuesOf<Fields>))();
         },
-        showRefusal: problem => (problem.field && problem.field in specs ? setError(problem.field, { message: problem.detail }) : setRefusal(problem)),
+        showRefusal: problem =>
+            problem.field && problem.field in specs
+                ? setError(problem.field, { message: problem.detail })
+                : setRefusal(problem),
     };
 }

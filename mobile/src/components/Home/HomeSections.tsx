@@ -15,9 +15,15 @@ export function HomeSections({ home }: { home: Home }): ReactNode {
     const words = useWords(marketWords);
     return (
         <>
-            {home.waiting.map(contract => <WaitingRow key={contract.id} contract={contract} />)}
-            <Group title={words.recentOrders} from={home.orders} empty={words.noOrders} emptyAction={<ToMarket />}>{order => <OrderRow order={order} />}</Group>
-            <Group title={words.recentThreads} from={home.negotiations} empty={words.noThreads}>{thread => <ThreadRow thread={thread} />}</Group>
+            {home.waiting.map(contract => (
+                <WaitingRow key={contract.id} contract={contract} />
+            ))}
+            <Group title={words.recentOrders} from={home.orders} empty={words.noOrders} emptyAction={<ToMarket />}>
+                {order => <OrderRow order={order} />}
+            </Group>
+            <Group title={words.recentThreads} from={home.negotiations} empty={words.noThreads}>
+                {thread => <ThreadRow thread={thread} />}
+            </Group>
             <Group title={words.watchlist} from={home.watches} empty={words.noWatches}>
                 {({ id, name, lastPrice, prevClose }) => (
                     <ListRow href={`/companies/${id}`} title={name}>

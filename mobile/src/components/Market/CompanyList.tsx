@@ -13,7 +13,12 @@ import { TabHeading } from "../TabHeading";
 import { CompanyRow } from "./CompanyRow";
 
 /** The searchable list, for investors and operators. Rows lead to `path`. */
-export function CompanyList({ icon, title, path, children }: PropsWithChildren<{ icon: IconName; title: string; path: string }>): ReactNode {
+export function CompanyList({
+    icon,
+    title,
+    path,
+    children,
+}: PropsWithChildren<{ icon: IconName; title: string; path: string }>): ReactNode {
     const general = useWords(generalWords);
     const words = useWords(marketWords);
     const [q, setQuery] = useState("");
@@ -25,9 +30,16 @@ export function CompanyList({ icon, title, path, children }: PropsWithChildren<{
         <Panel>
             <TabHeading icon={icon} title={title}>
                 <SearchBox label={words.search} onSearch={setQuery} />
-                <Segments label={words.sector} options={Object.fromEntries(["", ...sectors].map(name => [name, name || general.all]))} value={sector} onChange={setSector} />
+                <Segments
+                    label={words.sector}
+                    options={Object.fromEntries(["", ...sectors].map(name => [name, name || general.all]))}
+                    value={sector}
+                    onChange={setSector}
+                />
             </TabHeading>
-            <PagedList from={companies} header={children} empty={words.noCompanies}>{company => <CompanyRow company={company} href={`${path}/${company.id}`} />}</PagedList>
+            <PagedList from={companies} header={children} empty={words.noCompanies}>
+                {company => <CompanyRow company={company} href={`${path}/${company.id}`} />}
+            </PagedList>
         </Panel>
     );
 }

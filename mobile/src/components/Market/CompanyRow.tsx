@@ -19,11 +19,19 @@ export function CompanyRow({ company, href }: { company: Company; href: string }
     return (
         <Card style={styles.card} onPress={() => router.push(href)}>
             <Row>
-                <Type fill tone={tone}>{company.name} <Type size="caption">{company.sector}</Type></Type>
-                <Type size="strong" tone={tone}>{formatPrice(company.lastPrice)}</Type>
+                <Type fill tone={tone}>
+                    {company.name} <Type size="caption">{company.sector}</Type>
+                </Type>
+                <Type size="strong" tone={tone}>
+                    {formatPrice(company.lastPrice)}
+                </Type>
             </Row>
             <Row spread>
-                {isSuspended ? <Chip label={words.statuses.suspended} /> : <Type size="caption">{words.quote(formatPrice(company.bestBid), formatPrice(company.bestAsk))}</Type>}
+                {isSuspended ? (
+                    <Chip label={words.statuses.suspended} />
+                ) : (
+                    <Type size="caption">{words.quote(formatPrice(company.bestBid), formatPrice(company.bestAsk))}</Type>
+                )}
                 {!isSuspended && <Change price={company.lastPrice} from={company.prevClose} />}
             </Row>
         </Card>

@@ -12,7 +12,9 @@ export function ModifyOrder({ order }: { order: Order }): ReactNode {
     return (
         <>
             {!company.data && <BackHeading title={order.companyName} />}
-            <Loaded from={company}>{loaded => <OrderForm key={shown.version} company={loaded} current={shown} onReload={() => setShown(order)} />}</Loaded>
+            <Loaded from={company}>
+                {loaded => <OrderForm key={shown.version} company={loaded} current={shown} onReload={() => setShown(order)} />}
+            </Loaded>
         </>
     );
 }

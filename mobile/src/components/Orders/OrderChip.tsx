@@ -5,5 +5,10 @@ import type { ReactNode } from "react";
 import { Chip } from "../Chip";
 
 export function OrderChip({ status }: { status: OrderStatus }): ReactNode {
-    return <Chip label={useWords(marketWords).statuses[status]} tone={status === "filled" ? "done" : status === "suspended" ? "turn" : undefined} />;
+    return (
+        <Chip
+            label={useWords(marketWords).statuses[status]}
+            tone={status === "filled" ? "done" : status === "suspended" ? "turn" : undefined}
+        />
+    );
 }

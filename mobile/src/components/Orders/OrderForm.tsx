@@ -4,7 +4,17 @@ import { useServerNow } from "@/services/connection";
 import { useWords } from "@/services/preferences";
 import { generalWords } from "@/words/general";
 import { marketWords } from "@/words/market";
-import { checkOrder, fields, formatCount, parseWholeNumber, seoulDay, shiftDay, type Company, type Order, type OrderTerms } from "@unlisted/common";
+import {
+    checkOrder,
+    fields,
+    formatCount,
+    parseWholeNumber,
+    seoulDay,
+    shiftDay,
+    type Company,
+    type Order,
+    type OrderTerms,
+} from "@unlisted/common";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -23,7 +33,15 @@ import { Sum } from "../Sum";
 const EXPIRY_PICKS = [1, 7, 30, 90];
 const filledIn = (value: number | null | undefined): string => (value ? formatCount(value) : "");
 
-export function OrderForm({ company, current, onReload }: { company: Company; current?: Order; onReload?: () => void }): ReactNode {
+export function OrderForm({
+    company,
+    current,
+    onReload,
+}: {
+    company: Company;
+    current?: Order;
+    onReload?: () => void;
+}): ReactNode {
     const { id: companyId, tickSize } = company;
     const general = useWords(generalWords);
     const words = useWords(marketWords);
@@ -33,10 +51,28 @@ export function OrderForm({ company, current, onReload }: { company: Company; cu
     const sellable = side === "sell" && available !== undefined ? words.available(available) : undefined;
     const form = useTypedForm(
         {
-            price: { label: general.price, hint: general.stepsOf(tickSize), read: fields.price, kind: "number", initial: filledIn(current?.price ?? company.lastPrice) },
-            quantity: { label: general.quantity, hint: sellable, read: fields.quantity, kind: "number", initial: filledIn(current?.quantity) },
+            price: {
+                label: general.price,
+                hint: general.stepsOf(tickSize),
+                read: fields.price,
+                kind: "number",
+                initial: filledIn(current?.price ?? company.lastPrice),
+            },
+            quantity: {
+                label: general.quantity,
+                hint: sellable,
+                read: fields.quantity,
+                kind: "number",
+                initial: filledIn(current?.quantity),
+            },
             minLot: { label: words.minLot, read: fields.quantity, kind: "number", initial: filledIn(current?.minLot ?? 1) },
-            expiresAt: { label: words.expiry, hint: words.expiryHint, read: fields.day, kind: "number", initial: current?.expiresAt ?? shiftDay(today, 30) },
+            expiresAt: {
+                label: words.expiry,
+                hint: words.expiryHint,
+                read: fields.day,
+                kind: "number",
+                initial: current?.expiresAt ?? shiftDay(today, 30),
+            },
             note: { label: words.note, hint: words.noteHint, read: optional(fields.note), initial: current?.note ?? "" },
         },
         terms => checkOrder(terms, { side, tickSize, today, available: available ?? Infinity, current }),
@@ -44,7 +80,10 @@ export function OrderForm({ company, current, onReload }: { company: Company; cu
     const [price, quantity] = useWatch({ control: form.control, name: ["price", "quantity"] }).map(parseWholeNumber);
     const { write, isBusy } = useWrite();
     const send = (terms: OrderTerms): void => {
-        const outcomes = { onRefused: form.showRefusal, onDone: ({ id }: Order) => router[current ? "dismissTo" : "replace"](`/orders/${id}`) };
+        const outcomes = {
+            onRefused: form.showRefusal,
+            onDone: ({ id }: Order) => router[current ? "dismissTo" : "replace"](`/orders/${id}`),
+        };
         if (current) write("PATCH /orders/:id", { id: current.id, version: current.version, ...terms }, outcomes);
         else write("POST /orders", { companyId, side, ...terms }, outcomes);
     };
@@ -58,13 +97,20 @@ export function OrderForm({ company, current, onReload }: { company: Company; cu
                 <Stepper {...form.field("quantity")} step={1} />
                 <Field {...form.field("minLot")} />
                 <Field {...form.field("expiresAt")} />
-                <QuickPicks {...form.field("expiresAt")} options={EXPIRY_PICKS.map(days => ({ label: words.days(days), value: shiftDay(today, days) }))} />
+                <QuickPicks
+                    {...form.field("expiresAt")}
+                    options={EXPIRY_PICKS.map(days => ({ label: words.days(days), value: shiftDay(today, days) }))}
+                />
                 <Field {...form.field("note")} />
             </Scroll>
             <Band at="bottom">
                 <Sum label={`${general.sides[side]} · ${words.value}`} won={Number(price) * Number(quantity)} />
                 {form.refusal && <Note tone="danger" text={form.refusal.detail} />}
-                {onReload && form.refusal?.code === "order_changed" ? <Button primary label={words.reload} onPress={onReload} /> : <Button primary writes label={title} disabled={isBusy} onPress={() => form.submit(send)} />}
+                {onReload && form.refusal?.code === "order_changed" ? (
+                    <Button primary label={words.reload} onPress={onReload} />
+                ) : (
+                    <Button primary writes label={title} disabled={isBusy} onPress={() => form.submit(send)} />
+                )}
             </Band>
         </>
     );

@@ -5,5 +5,14 @@ import { SideAndTerms } from "../SideAndTerms";
 import { OrderChip } from "./OrderChip";
 
 export function OrderRow({ order, card }: { order: Order; card?: boolean }): ReactNode {
-    return <ListRow card={card} href={`/orders/${order.id}`} title={order.companyName} detail={<SideAndTerms side={order.side} terms={order} />}><OrderChip status={order.status} /></ListRow>;
+    return (
+        <ListRow
+            card={card}
+            href={`/orders/${order.id}`}
+            title={order.companyName}
+            detail={<SideAndTerms side={order.side} terms={order} />}
+        >
+            <OrderChip status={order.status} />
+        </ListRow>
+    );
 }

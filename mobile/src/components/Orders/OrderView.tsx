@@ -27,29 +27,55 @@ export function OrderView({ order }: { order: Order }): ReactNode {
     const time = useWords(timeWords);
     const threads = useList("GET /negotiations", { orderId: id, limit: 10 });
     const history = useList("GET /orders/:id/history", { id, limit: 10 });
-    const cancelling = <WriteDialog route="POST /orders/:id/cancel" input={() => ({ id })} title={words.cancelOrder} explanation={words.cancelExplanation} action={words.cancelOrder} />;
+    const cancelling = (
+        <WriteDialog
+            route="POST /orders/:id/cancel"
+            input={() => ({ id })}
+            title={words.cancelOrder}
+            explanation={words.cancelExplanation}
+            action={words.cancelOrder}
+        />
+    );
     return (
         <>
             <BackHeading title={words.order} subtitle={order.companyName} after={<OrderChip status={status} />} />
             <Scroll>
                 <Card>
-                    <Type size="figure"><SideAndTerms side={order.side} terms={order} /></Type>
+                    <Type size="figure">
+                        <SideAndTerms side={order.side} terms={order} />
+                    </Type>
                     <Fact label={words.value} value={formatWon(order.price * order.quantity)} />
                     <Fact label={words.remaining} value={formatCount(order.remaining)} />
                     <Fact label={words.minLot} value={formatCount(order.minLot)} />
                     <Fact label={words.expiry} value={time.date(order.expiresAt)} />
                     {order.note && <Fact label={words.note} value={order.note} />}
                 </Card>
-                <Group title={words.negotiations} from={threads} empty={words.noThreads}>{thread => <ThreadRow thread={thread} />}</Group>
+                <Group title={words.negotiations} from={threads} empty={words.noThreads}>
+                    {thread => <ThreadRow thread={thread} />}
+                </Group>
                 <Group title={words.timeline} from={history}>
-                    {event => <ListRow title={event.modified ? words.modified : words.statuses[event.status]} detail={words.left(event.remaining, event.price)}><Type size="caption">{time.moment(event.at)}</Type></ListRow>}
+                    {event => (
+                        <ListRow
+                            title={event.modified ? words.modified : words.statuses[event.status]}
+                            detail={words.left(event.remaining, event.price)}
+                        >
+                            <Type size="caption">{time.moment(event.at)}</Type>
+                        </ListRow>
+                    )}
                 </Group>
             </Scroll>
             {isLive(status) && (
                 <Band at="bottom">
                     <Buttons>
                         <Button grow writes danger label={words.cancelOrder} onPress={() => present(cancelling)} />
-                        <Button grow writes primary label={words.modify} disabled={status === "suspended"} onPress={() => router.push(`/orders/${id}/modify`)} />
+                        <Button
+                            grow
+                            writes
+                            primary
+                            label={words.modify}
+                            disabled={status === "suspended"}
+                            onPress={() => router.push(`/orders/${id}/modify`)}
+                        />
                     </Buttons>
                 </Band>
             )}

@@ -33,13 +33,30 @@ export function ProposalSheet({ companyId, ...setting }: ProposalSetting & { com
     const sellable = setting.order.side === "buy" && setting.mySide === "sell" ? available : undefined;
     return (
         <View style={styles.stage}>
-            <BottomSheet accessible={false} accessibilityRole="none" accessibilityLabel={null} enablePanDownToClose onClose={dismiss} topInset={top} keyboardBlurBehavior="restore" backgroundComponent={({ style }) => <View style={[style, styles.sheet]} />} handleComponent={() => <View style={styles.handle} />}>
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom: bottom + 16 }]}>
+            <BottomSheet
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+                enablePanDownToClose
+                onClose={dismiss}
+                topInset={top}
+                keyboardBlurBehavior="restore"
+                backgroundComponent={({ style }) => <View style={[style, styles.sheet]} />}
+                handleComponent={() => <View style={styles.handle} />}
+            >
+                <BottomSheetScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[styles.content, { paddingBottom: bottom + 16 }]}
+                >
                     <Row style={styles.heading}>
-                        <Type size="figure" role="heading" centred fill>{setting.isCounter ? words.counter : words.propose}</Type>
+                        <Type size="figure" role="heading" centred fill>
+                            {setting.isCounter ? words.counter : words.propose}
+                        </Type>
                         <IconButton icon="xmark" label={general.close} onPress={dismiss} />
                     </Row>
-                    <Loaded from={company}>{loaded => <ProposalForm {...setting} company={loaded} sellable={sellable} />}</Loaded>
+                    <Loaded from={company}>
+                        {loaded => <ProposalForm {...setting} company={loaded} sellable={sellable} />}
+                    </Loaded>
                 </BottomSheetScrollView>
             </BottomSheet>
         </View>

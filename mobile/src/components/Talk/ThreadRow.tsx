@@ -1,9 +1,9 @@
 import { useLanguage, useWords } from "@/services/preferences";
 import { generalWords } from "@/words/general";
-import { wordStep } from "@/words/steps";
+import { wordMessage } from "@/words/steps";
 import { talkWords } from "@/words/talk";
 import { timeWords } from "@/words/time";
-import { formatTerms, termsOf, type Language, type Message, type Negotiation } from "@unlisted/common";
+import { type Negotiation } from "@unlisted/common";
 import type { ReactNode } from "react";
 import { Avatar } from "../Avatar";
 import { Badge } from "../Badge";
@@ -13,23 +13,36 @@ import { Row } from "../Row";
 import { Trailing } from "../Trailing";
 import { Type } from "../Type";
 
-function previewOf(message: Message, language: Language): string {
-    if (message.code) return wordStep(message.code, message.params, language);
-    return message.text ?? `${talkWords[language].proposal} ${formatTerms(termsOf(message))}`;
-}
-
 export function ThreadRow({ thread, card }: { thread: Negotiation; card?: boolean }): ReactNode {
     const language = useLanguage();
     const words = useWords(talkWords);
-    const title = <>{thread.companyName} <Type size="caption" tone={thread.mySide}>{generalWords[language].sides[thread.mySide]}</Type></>;
+    const title = (
+        <>
+            {thread.companyName}{" "}
+            <Type size="caption" tone={thread.mySide}>
+                {generalWords[language].sides[thread.mySide]}
+            </Type>
+        </>
+    );
     return (
-        <ListRow card={card} urgent={thread.isMyTurn} href={`/talk/${thread.id}`} before={<Avatar initials={thread.counterpartyInitials} />} title={title} detail={previewOf(thread.lastMessage, language)}>
+        <ListRow
+            card={card}
+            urgent={thread.isMyTurn}
+            href={`/talk/${thread.id}`}
+            before={<Avatar initials={thread.counterpartyInitials} />}
+            title={title}
+            detail={wordMessage(thread.lastMessage, language)}
+        >
             <Trailing>
                 <Row>
                     <Type size="tiny">{timeWords[language].moment(thread.lastMessageAt)}</Type>
                     <Badge count={Object.values(thread.unread)[0]} />
                 </Row>
-                {thread.isMyTurn ? <Chip tone="turn" label={words.yourTurn} /> : <Chip tone={thread.state === "agreed" ? "done" : undefined} label={words.states[thread.state]} />}
+                {thread.isMyTurn ? (
+                    <Chip tone="turn" label={words.yourTurn} />
+                ) : (
+                    <Chip tone={thread.state === "agreed" ? "done" : undefined} label={words.states[thread.state]} />
+                )}
             </Trailing>
         </ListRow>
     );

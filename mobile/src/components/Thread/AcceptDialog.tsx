@@ -15,7 +15,8 @@ export function AcceptDialog({ thread, proposal }: { thread: Negotiation; propos
     const live = useRead("GET /negotiations/:id", { id: thread.id }).data ?? thread;
     const isOnOffer = (live.state === "agreed" ? live.lastProposalId : live.pendingProposal?.id) === proposal.id;
     const { price, quantity } = termsOf(proposal);
-    const [buyer, seller] = thread.mySide === "buy" ? [words.you, thread.counterpartyInitials] : [thread.counterpartyInitials, words.you];
+    const [buyer, seller] =
+        thread.mySide === "buy" ? [words.you, thread.counterpartyInitials] : [thread.counterpartyInitials, words.you];
     return (
         <WriteDialog
             route="POST /proposals/:id/accept"

@@ -19,5 +19,13 @@ interface Props {
 
 export function Bubble({ isMine, followsOwn, copied, children }: PropsWithChildren<Props>): ReactNode {
     const styles = useStyles();
-    return <Pressable tabIndex={-1} onLongPress={() => copy(copied)} style={[styles.bubble, isMine ? styles.mine : styles.theirs, followsOwn && styles.grouped]}>{children}</Pressable>;
+    return (
+        <Pressable
+            tabIndex={-1}
+            onLongPress={() => copy(copied)}
+            style={[styles.bubble, isMine ? styles.mine : styles.theirs, followsOwn && styles.grouped]}
+        >
+            {children}
+        </Pressable>
+    );
 }

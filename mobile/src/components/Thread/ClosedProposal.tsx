@@ -17,7 +17,13 @@ export function ClosedProposal({ message, isMine }: { message: Message; isMine: 
     return (
         <Bubble isMine={isMine} copied={terms}>
             <Row wrap>
-                {isAccepted ? <Type size="strong">{terms}</Type> : <Type size="caption" style={styles.struck}>{terms}</Type>}
+                {isAccepted ? (
+                    <Type size="strong">{terms}</Type>
+                ) : (
+                    <Type size="caption" style={styles.struck}>
+                        {terms}
+                    </Type>
+                )}
                 <Chip label={words.statuses[message.proposalStatus!]} tone={isAccepted ? "done" : "text"} />
             </Row>
         </Bubble>

@@ -52,7 +52,16 @@ export function Composer({ id, isOpen, canPropose }: { id: string; isOpen: boole
                 onChangeText={change}
                 {...(Platform.OS === "web" && { onKeyPress: sendOnEnter, rows: 1 })}
                 style={[styles.text, isOpen && styles.besideIcon]}
-                before={isOpen && <IconButton icon="handshake" label={words.propose} disabled={!canPropose || status === "down"} onPress={() => present(<CounterSheet id={id} />)} />}
+                before={
+                    isOpen && (
+                        <IconButton
+                            icon="handshake"
+                            label={words.propose}
+                            disabled={!canPropose || status === "down"}
+                            onPress={() => present(<CounterSheet id={id} />)}
+                        />
+                    )
+                }
                 after={<IconButton icon="paper-plane" label={words.send} tone="text" disabled={!canSend} onPress={send} />}
             />
         </>

@@ -11,5 +11,9 @@ const styles = StyleSheet.create({ divider: { paddingTop: 14 } });
 export function DayDivider({ day }: { day: Day }): ReactNode {
     const time = useWords(timeWords);
     const today = seoulDay(useServerNow());
-    return <Type size="caption" tone="text" centred style={styles.divider}>{day === today ? time.today : time.date(day)}</Type>;
+    return (
+        <Type size="caption" tone="text" centred style={styles.divider}>
+            {day === today ? time.today : time.date(day)}
+        </Type>
+    );
 }

@@ -9,7 +9,9 @@ export function MyReports({ id }: { id: string }): ReactNode {
     const words = useWords(talkWords);
     return (
         <Group title={words.myReports} from={useList("GET /negotiations/:id/reports", { id })}>
-            {({ reason, resolution }) => <ListRow title={reason} detail={resolution ? words.reportAnswer(resolution) : words.reportWaiting} />}
+            {({ reason, resolution }) => (
+                <ListRow title={reason} detail={resolution ? words.reportAnswer(resolution) : words.reportWaiting} />
+            )}
         </Group>
     );
 }

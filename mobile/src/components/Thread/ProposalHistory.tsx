@@ -1,9 +1,9 @@
 import { useList } from "@/data/reads";
 import { useWords } from "@/services/preferences";
+import { useMe } from "@/services/session";
 import { talkWords } from "@/words/talk";
 import { timeWords } from "@/words/time";
 import { formatTerms, termsOf, type Negotiation } from "@unlisted/common";
-import { useMe } from "@/services/session";
 import type { ReactNode } from "react";
 import { Chip } from "../Chip";
 import { Dialog } from "../Dialog";
@@ -19,7 +19,10 @@ export function ProposalHistory({ thread }: { thread: Negotiation }): ReactNode 
         <Dialog title={words.allProposals}>
             <Group title={thread.companyName} from={proposals} empty="—">
                 {proposal => (
-                    <ListRow title={formatTerms(termsOf(proposal))} detail={`${proposal.senderId === me.id ? words.you : thread.counterpartyInitials} · ${time.moment(proposal.sentAt)}`}>
+                    <ListRow
+                        title={formatTerms(termsOf(proposal))}
+                        detail={`${proposal.senderId === me.id ? words.you : thread.counterpartyInitials} · ${time.moment(proposal.sentAt)}`}
+                    >
                         <Chip label={words.statuses[proposal.proposalStatus!]} />
                     </ListRow>
                 )}

@@ -9,7 +9,15 @@ import { Tappable } from "../Tappable";
 import { Type } from "../Type";
 
 const useStyles = themed(palette => ({
-    pill: { ...cardSurface(palette), position: "absolute", flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: 12, borderRadius: 99 },
+    pill: {
+        ...cardSurface(palette),
+        position: "absolute",
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 6,
+        paddingHorizontal: 12,
+        borderRadius: 99,
+    },
     pending: { top: 6, alignSelf: "center", maxWidth: "94%", borderColor: `${palette.turn}80` },
     latest: { bottom: 6, right: GAP, borderColor: palette.outline },
 }));

@@ -9,7 +9,12 @@ import { Bubble } from "./Bubble";
 
 const styles = StyleSheet.create({ time: { alignSelf: "flex-end" }, warning: { maxWidth: "85%", padding: 6 } });
 
-export function TextBubble({ message, isMine, isRead, followsOwn }: { message: Message } & Record<"isMine" | "isRead" | "followsOwn", boolean>): ReactNode {
+export function TextBubble({
+    message,
+    isMine,
+    isRead,
+    followsOwn,
+}: { message: Message } & Record<"isMine" | "isRead" | "followsOwn", boolean>): ReactNode {
     const words = useWords(talkWords);
     const text = message.text!;
     const time = seoulTime(message.sentAt);
@@ -17,9 +22,15 @@ export function TextBubble({ message, isMine, isRead, followsOwn }: { message: M
         <>
             <Bubble isMine={isMine} followsOwn={followsOwn} copied={text}>
                 <Type testID="message">{text}</Type>
-                <Type size="tiny" style={styles.time}>{isMine ? `${time} · ${words.delivery[isRead ? "read" : "sent"]}` : time}</Type>
+                <Type size="tiny" style={styles.time}>
+                    {isMine ? `${time} · ${words.delivery[isRead ? "read" : "sent"]}` : time}
+                </Type>
             </Bubble>
-            {!isMine && mentionsBankAccount(text) && <View style={styles.warning}><Note tone="turn" text={words.accountWarning} /></View>}
+            {!isMine && mentionsBankAccount(text) && (
+                <View style={styles.warning}>
+                    <Note tone="turn" text={words.accountWarning} />
+                </View>
+            )}
         </>
     );
 }

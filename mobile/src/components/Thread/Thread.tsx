@@ -13,7 +13,9 @@ export function Thread({ thread }: { thread: Negotiation }): ReactNode {
     return (
         <ThreadContext value={thread}>
             <ThreadHeading thread={thread} />
-            <Fill><Loaded from={messages}>{loaded => <Timeline thread={thread} messages={loaded} />}</Loaded></Fill>
+            <Fill>
+                <Loaded from={messages}>{loaded => <Timeline thread={thread} messages={loaded} />}</Loaded>
+            </Fill>
             <ThreadFooter thread={thread} />
         </ThreadContext>
     );

@@ -21,7 +21,13 @@ export function ThreadFooter({ thread }: { thread: Negotiation }): ReactNode {
         <Band at="bottom">
             {answer && <Note icon="flag" text={words.reportAnswer(answer)} />}
             {obstacle && <Note tone="turn" text={obstacle} />}
-            {thread.takesText ? <Composer id={id} isOpen={state === "open"} canPropose={!obstacle} /> : <Card><Note icon="lock" text={state === "agreed" ? words.finished : ending} /></Card>}
+            {thread.takesText ? (
+                <Composer id={id} isOpen={state === "open"} canPropose={!obstacle} />
+            ) : (
+                <Card>
+                    <Note icon="lock" text={state === "agreed" ? words.finished : ending} />
+                </Card>
+            )}
         </Band>
     );
 }

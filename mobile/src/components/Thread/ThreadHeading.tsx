@@ -30,9 +30,22 @@ export function ThreadHeading({ thread }: { thread: Negotiation }): ReactNode {
     return (
         <BackHeading
             title={thread.companyName}
-            subtitle={<><Type size="caption" tone={mySide}>{general.mySide[mySide]}</Type>{about && ` · ${about}`}</>}
+            subtitle={
+                <>
+                    <Type size="caption" tone={mySide}>
+                        {general.mySide[mySide]}
+                    </Type>
+                    {about && ` · ${about}`}
+                </>
+            }
             before={<Avatar initials={thread.counterpartyInitials} />}
-            corner={<IconButton icon="ellipsis-vertical" label={words.more} onPress={() => present(<ThreadMenu thread={thread} />)} />}
+            corner={
+                <IconButton
+                    icon="ellipsis-vertical"
+                    label={words.more}
+                    onPress={() => present(<ThreadMenu thread={thread} />)}
+                />
+            }
         >
             {(order ?? contractState) && <Rule />}
             {order && (
@@ -44,7 +57,9 @@ export function ThreadHeading({ thread }: { thread: Negotiation }): ReactNode {
             {contractState && (
                 <Tappable onPress={() => router.navigate(`/contracts/${contractId}`, { dangerouslySingular: true })}>
                     <Row>
-                        <Type size="strong" fill>{words.openContract}</Type>
+                        <Type size="strong" fill>
+                            {words.openContract}
+                        </Type>
                         <ContractChip state={contractState} isMyTurn={thread.isMyTurn} />
                         <Icon name="chevron-right" size={12} />
                     </Row>

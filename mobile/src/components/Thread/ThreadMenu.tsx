@@ -22,14 +22,29 @@ export function ThreadMenu({ thread }: { thread: Negotiation }): ReactNode {
         dismiss();
         toast(now.isBlocked ? words.blocked : words.unblocked);
     };
-    const ending = <WriteDialog route="POST /negotiations/:id/end" input={() => ({ id })} title={words.end} explanation={words.endExplanation} action={words.end} />;
+    const ending = (
+        <WriteDialog
+            route="POST /negotiations/:id/end"
+            input={() => ({ id })}
+            title={words.end}
+            explanation={words.endExplanation}
+            action={words.end}
+        />
+    );
     return (
         <Dialog title={words.more}>
             <Button icon="building" label={thread.companyName} onPress={() => router.push(`/companies/${thread.companyId}`)} />
             <Button icon="list" label={words.allProposals} onPress={() => present(<ProposalHistory thread={thread} />)} />
-            <Button writes icon="ban" label={isBlocked ? words.unblock : words.block} onPress={() => write(`${isBlocked ? "DELETE" : "PUT"} /negotiations/:id/block`, { id }, { onDone })} />
+            <Button
+                writes
+                icon="ban"
+                label={isBlocked ? words.unblock : words.block}
+                onPress={() => write(`${isBlocked ? "DELETE" : "PUT"} /negotiations/:id/block`, { id }, { onDone })}
+            />
             <Button writes icon="flag" label={words.report} onPress={() => present(<ReportDialog id={id} />)} />
-            {thread.state === "open" && <Button writes danger icon="door-open" label={words.end} onPress={() => present(ending)} />}
+            {thread.state === "open" && (
+                <Button writes danger icon="door-open" label={words.end} onPress={() => present(ending)} />
+            )}
         </Dialog>
     );
 }

@@ -35,7 +35,9 @@ export function Timeline({ thread, messages }: { thread: Negotiation; messages: 
     const justSent = outbox.at(-1)?.clientId;
     useEffect(() => void (justSent && list.current?.scrollToEnd({ animated: false })), [justSent]);
 
-    const followScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const followScroll = ({
+        nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+    }: NativeSyntheticEvent<NativeScrollEvent>): void => {
         const { startIndex = 0, endIndex = Infinity } = list.current?.computeVisibleIndices() ?? {};
         setAtEnd(contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + NEAR_END));
         setOffScreenId(pendingIndex < startIndex || pendingIndex > endIndex ? rows[pendingIndex]?.id : undefined);
@@ -60,7 +62,11 @@ export function Timeline({ thread, messages }: { thread: Negotiation; messages: 
             />
             <Shortcuts
                 pending={thread.pendingProposal?.id === offScreenId ? thread.pendingProposal : null}
-                unread={isAtEnd ? undefined : messages.filter(({ seq, senderId }) => seq > thread.myReadSeq && senderId && senderId !== myId).length}
+                unread={
+                    isAtEnd
+                        ? undefined
+                        : messages.filter(({ seq, senderId }) => seq > thread.myReadSeq && senderId && senderId !== myId).length
+                }
                 onPending={() => void list.current?.scrollToIndex({ index: pendingIndex, viewPosition: 0.5 })}
                 onLatest={() => list.current?.scrollToEnd({ animated: false })}
             />

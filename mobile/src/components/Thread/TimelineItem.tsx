@@ -20,9 +20,15 @@ export const TimelineItem = memo(function TimelineItem(row: TimelineRow): ReactN
         case "day":
             return <DayDivider day={row.day} />;
         case "new":
-            return <Type size="caption" tone="turn" centred style={styles.line}>{`— ${talkWords[language].newMessages} —`}</Type>;
+            return (
+                <Type size="caption" tone="turn" centred style={styles.line}>{`— ${talkWords[language].newMessages} —`}</Type>
+            );
         case "system":
-            return <Type size="caption" centred style={styles.line}>{wordStep(row.message.code!, row.message.params, language)}</Type>;
+            return (
+                <Type size="caption" centred style={styles.line}>
+                    {wordStep(row.message.code!, row.message.params, language)}
+                </Type>
+            );
         case "text":
             return <TextBubble {...row} />;
         case "pending":

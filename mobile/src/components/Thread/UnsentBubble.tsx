@@ -19,7 +19,9 @@ export function UnsentBubble({ unsent }: { unsent: Unsent }): ReactNode {
         <>
             <Bubble isMine copied={text}>
                 <Type testID="message">{text}</Type>
-                <Type size="tiny" tone={failure ? "danger" : "muted"} style={styles.state}>{failure ? `${words.delivery.failed}: ${failure}` : words.delivery.sending}</Type>
+                <Type size="tiny" tone={failure ? "danger" : "muted"} style={styles.state}>
+                    {failure ? `${words.delivery.failed}: ${failure}` : words.delivery.sending}
+                </Type>
             </Bubble>
             {failure && (
                 <Row style={styles.choices}>

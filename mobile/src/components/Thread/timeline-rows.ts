@@ -17,9 +17,15 @@ interface Reader {
     unreadAtOpening: [number, number];
 }
 
-export function toTimelineRows(messages: Message[], outbox: Unsent[], { myId, theirReadSeq, unreadAtOpening }: Reader): TimelineRow[] {
+export function toTimelineRows(
+    messages: Message[],
+    outbox: Unsent[],
+    { myId, theirReadSeq, unreadAtOpening }: Reader,
+): TimelineRow[] {
     const rows: TimelineRow[] = [];
-    const firstNew = messages.find(({ seq, senderId }) => seq > unreadAtOpening[0] && seq <= unreadAtOpening[1] && senderId && senderId !== myId);
+    const firstNew = messages.find(
+        ({ seq, senderId }) => seq > unreadAtOpening[0] && seq <= unreadAtOpening[1] && senderId && senderId !== myId,
+    );
     let lastDay: Day | undefined;
     let previous: Message | undefined;
     for (const message of messages) {
@@ -29,7 +35,14 @@ export function toTimelineRows(messages: Message[], outbox: Unsent[], { myId, th
         const above = rows.at(-1);
         if (message.kind === "system") rows.push({ id, kind: "system", message });
         if (message.kind === "text") {
-            rows.push({ id, kind: "text", message, isMine, isRead: isMine && message.seq <= theirReadSeq, followsOwn: above?.kind === "text" && above.isMine === isMine });
+            rows.push({
+                id,
+                kind: "text",
+                message,
+                isMine,
+                isRead: isMine && message.seq <= theirReadSeq,
+                followsOwn: above?.kind === "text" && above.isMine === isMine,
+            });
         }
         if (message.kind === "proposal") {
             rows.push({ id, kind: message.proposalStatus === "pending" ? "pending" : "closed", message, isMine, previous });

@@ -6,7 +6,12 @@ import { useEffect, useState } from "react";
 export function useUnreadAtOpening({ id, myReadSeq }: Negotiation): [number, number] {
     const [range, setRange] = useState<[number, number]>([myReadSeq, Infinity]);
     useEffect(
-        () => onEvent("message.new", ({ negotiationId, seq }) => negotiationId === id && setRange(known => (known[1] < seq ? known : [known[0], seq - 1]))),
+        () =>
+            onEvent(
+                "message.new",
+                ({ negotiationId, seq }) =>
+                    negotiationId === id && setRange(known => (known[1] < seq ? known : [known[0], seq - 1])),
+            ),
         [id],
     );
     return range;

@@ -5,5 +5,9 @@ import { generalWords } from "@/words/general";
 import type { ReactNode } from "react";
 
 export default function CompanyScreen(): ReactNode {
-    return <DetailScreen route="GET /companies/:id" title={useWords(generalWords).company}>{company => <CompanyView company={company} />}</DetailScreen>;
+    return (
+        <DetailScreen route="GET /companies/:id" title={useWords(generalWords).company}>
+            {company => <CompanyView company={company} />}
+        </DetailScreen>
+    );
 }

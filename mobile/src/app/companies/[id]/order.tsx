@@ -5,5 +5,9 @@ import { marketWords } from "@/words/market";
 import type { ReactNode } from "react";
 
 export default function PlaceOrderScreen(): ReactNode {
-    return <DetailScreen route="GET /companies/:id" title={useWords(marketWords).placeOrder}>{company => <OrderForm company={company} />}</DetailScreen>;
+    return (
+        <DetailScreen route="GET /companies/:id" title={useWords(marketWords).placeOrder}>
+            {company => <OrderForm company={company} />}
+        </DetailScreen>
+    );
 }

@@ -5,5 +5,9 @@ import { contractWords } from "@/words/contract";
 import type { ReactNode } from "react";
 
 export default function AgreementScreen(): ReactNode {
-    return <DetailScreen route="GET /contracts/:id" title={useWords(contractWords).agreement}>{contract => <AgreementView contract={contract} />}</DetailScreen>;
+    return (
+        <DetailScreen route="GET /contracts/:id" title={useWords(contractWords).agreement}>
+            {contract => <AgreementView contract={contract} />}
+        </DetailScreen>
+    );
 }

@@ -5,5 +5,9 @@ import { contractWords } from "@/words/contract";
 import type { ReactNode } from "react";
 
 export default function ContractScreen(): ReactNode {
-    return <DetailScreen route="GET /contracts/:id" title={useWords(contractWords).contract}>{contract => <ContractView contract={contract} />}</DetailScreen>;
+    return (
+        <DetailScreen route="GET /contracts/:id" title={useWords(contractWords).contract}>
+            {contract => <ContractView contract={contract} />}
+        </DetailScreen>
+    );
 }

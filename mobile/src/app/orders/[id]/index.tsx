@@ -5,5 +5,9 @@ import { marketWords } from "@/words/market";
 import type { ReactNode } from "react";
 
 export default function OrderScreen(): ReactNode {
-    return <DetailScreen route="GET /orders/:id" title={useWords(marketWords).order}>{order => <OrderView order={order} />}</DetailScreen>;
+    return (
+        <DetailScreen route="GET /orders/:id" title={useWords(marketWords).order}>
+            {order => <OrderView order={order} />}
+        </DetailScreen>
+    );
 }

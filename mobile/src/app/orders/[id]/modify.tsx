@@ -5,5 +5,9 @@ import { marketWords } from "@/words/market";
 import type { ReactNode } from "react";
 
 export default function ModifyOrderScreen(): ReactNode {
-    return <DetailScreen route="GET /orders/:id" title={useWords(marketWords).modifyOrder}>{order => <ModifyOrder order={order} />}</DetailScreen>;
+    return (
+        <DetailScreen route="GET /orders/:id" title={useWords(marketWords).modifyOrder}>
+            {order => <ModifyOrder order={order} />}
+        </DetailScreen>
+    );
 }
