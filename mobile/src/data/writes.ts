@@ -27,7 +27,7 @@ function keyFor(request: string): string {
 
 function createWriter(setBusy: (isBusy: boolean) => void): Write {
     let isSending = false;
-    return (name, input, { onDone, onRefused = problem => toast(problem.detail) } = {}) => {
+    return (name, input, { onDone, onRefused = (problem: Problem) => toast(problem.detail) } = {}) => {
         if (isSending) return;
         const headers = { "Idempotency-Key": keyFor(JSON.stringify([name, input])) };
         const author = useSession.getState().user?.id;

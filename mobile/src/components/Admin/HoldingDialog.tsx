@@ -9,6 +9,8 @@ import { optional } from "../Form/use-typed-form";
 import { WriteDialog } from "../Form/WriteDialog";
 import { Loaded } from "../Loaded";
 
+const readReason = optional(fields.reason);
+
 export function HoldingDialog({ investor, company }: { investor: User; company: Company }): ReactNode {
     const general = useWords(generalWords);
     const words = useWords(operatorWords);
@@ -35,7 +37,7 @@ export function HoldingDialog({ investor, company }: { investor: User; company: 
             }}
             fields={{
                 quantity: { label: general.quantity, read: fields.holding, kind: "number" },
-                reason: { label: general.reason, hint: words.optional, read: optional(fields.reason) },
+                reason: { label: general.reason, hint: words.optional, read: readReason },
             }}
             input={values => ({ ...whose, ...values, expectedQuantity })}
             action={general.save}

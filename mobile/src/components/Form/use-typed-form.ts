@@ -36,7 +36,7 @@ export function useTypedForm<Fields extends Specs>(
 ): TypedForm<Fields> {
     const language = useLanguage();
     const [refusal, setRefusal] = useState<Problem>();
-    const { control, handleSubmit, setError } = useForm<Typed, unknown, Record<string, unknown>>({
+    const { control, handleSubmit, setError } = useForm<Typed>({
         defaultValues: Object.fromEntries(Object.entries(specs).map(([name, spec]) => [name, spec.initial ?? ""])),
         resolver: typed => {
             const results = Object.entries(specs).map(([name, spec]) => [name, spec.read(typed[name] ?? "")] as const);
@@ -44,7 +44,7 @@ export function useTypedForm<Fields extends Specs>(
             const unread = results.filter((result): result is [string, Refusal] => result[1] instanceof Refusal);
             const broken = unread.length === 0 ? check?.(values as ValuesOf<Fields>) : undefined;
             if (broken) unread.push([broken.field!, broken]);
-            if (unread.length === 0) return { values, errors: {} };
+            if (unread.length === 0) return { values: values as Typed, errors: {} };
             return {
                 values: {},
                 errors: Object.fromEntries(
