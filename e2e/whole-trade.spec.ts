@@ -48,7 +48,7 @@ test("three people in three tabs take a trade from order to settled, and it outl
     await buyer.tap("Back");
     await buyer.sees("This trade is over");
     await buyer.tap("Back");
-    await expect(buyer.role("img", "Settled prices, from ₩19,700 to ₩19,700")).toBeVisible();
+    await expect(buyer.role("img", "Settled prices, from ₩19,700 to ₩19,700").locator("canvas")).toBeVisible();
 
     await market.restart();
     await seller.go("/my");

@@ -3,6 +3,7 @@ import { cacheShelf } from "@/services/storage";
 import { hashKey, type InfiniteData, type Query, type QueryKey } from "@tanstack/react-query";
 import { DEFAULT_PAGE_SIZE } from "@unlisted/common";
 import debounce from "lodash.debounce";
+import { AppState } from "react-native";
 import { cache } from "./cache";
 
 const MAX_CHARACTERS = 2_000_000;
@@ -57,6 +58,7 @@ export function keepSavedCopies(): void {
         changed.add(event.query);
         saveSoon();
     });
+    AppState.addEventListener("change", saveSoon.flush);
     onSignOut(() => {
         changed.clear();
         cache.clear();

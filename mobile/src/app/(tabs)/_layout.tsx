@@ -1,5 +1,5 @@
 import { FloatingTabs } from "@/components/FloatingTabs";
-import { useRead } from "@/data/reads";
+import { useList, useRead } from "@/data/reads";
 import { useWords } from "@/services/preferences";
 import { generalWords } from "@/words/general";
 import type { ReactNode } from "react";
@@ -7,6 +7,8 @@ import type { ReactNode } from "react";
 export default function InvestorTabs(): ReactNode {
     const { tabs } = useWords(generalWords);
     const home = useRead("GET /me/home", {}).data;
+    // Talk is loaded ahead, so that it is there if the connection goes before it is opened.
+    useList("GET /negotiations", { phase: "active" });
     return (
         <FloatingTabs
             tabs={[
