@@ -91,7 +91,11 @@ test("a link opened while signed out leads to sign-in, and then to that screen",
     await phone.sees("The email or the password is wrong");
     await phone.signIn(buyer);
     await phone.sees("Your turn: confirm");
+    await phone.tap("Agreement");
+    await phone.sees("Share Transfer Agreement");
     await phone.page.goBack();
+    await phone.sees("Your turn: confirm");
+    await phone.tap("Back");
     await phone.sees("Recent orders");
 });
 

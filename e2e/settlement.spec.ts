@@ -36,7 +36,7 @@ test("when the server is down across a deadline, reports still count and refunds
     const phone = await open(buyer, `/contracts/${id}`);
     await phone.sees("Waiting for the shares");
     await market.restart(() => market.setTime(reported.contract.deadline, DAY_MS));
-    await phone.sees("The deadline passed", "No shares changed hands", "Refund on its way");
+    await phone.sees("The deadline passed", "No shares changed hands", "Refund due to the buyer");
     expect(await seller.contract(reported)).toMatchObject({ state: "paid" });
     const [desk, card] = await findInQueue(open, operator, contract);
     await desk.choose("Pay out");
@@ -54,7 +54,7 @@ test("a window that spans a holiday counts only business days", async ({ market,
     await desk.fill({ Date: market.day(1).replaceAll("-", "."), Name: "Election day" });
     await desk.confirm("Add a holiday");
     const { buyer, id } = await market.trade("awaiting_settlement");
-    await (await open(buyer, `/contracts/${id}`)).sees(/By Fri \d+ \w+, 23:59 KST/);
+    await (await open(buyer, `/contracts/${id}`)).sees(/Deadline: Fri \d+ \w+, 23:59 KST/);
 });
 
 test("short, excess and unreferenced deposits are sorted, and every won is accounted for", async ({ market, open }) => {
@@ -81,7 +81,7 @@ test("short, excess and unreferenced deposits are sorted, and every won is accou
     const phone = await open(buyer, `/contracts/${short.id}`);
     await phone.sees("Still to pay₩30,000");
     await phone.go(`/contracts/${excess.id}`);
-    await phone.sees("Refund on its way₩30,000");
+    await phone.sees("Refund due to the buyer₩30,000");
 });
 
 test("a depositor who is not the buyer is flagged before the deposit is recorded, and it can be reversed", async ({ market, open }) => {

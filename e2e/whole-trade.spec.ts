@@ -44,7 +44,7 @@ test("three people in three tabs take a trade from order to settled, and it outl
     await operator.page.getByTestId(paymentRef).getByRole("button", { name: "Shares transferred" }).click();
     await operator.confirm("Shares transferred");
     await buyer.sees("20 shares joined your holdings");
-    await seller.sees("Payout on its way");
+    await seller.sees("Payout due to the seller");
     await buyer.tap("Back");
     await buyer.sees("This trade is over");
     await buyer.tap("Back");

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 const styles = StyleSheet.create({
     band: { padding: GAP, gap: 8, zIndex: 1 },
     top: { paddingBottom: 0 },
-    bottom: { paddingTop: 4 },
+    bottom: { paddingTop: 6 },
 });
 
 /** What stays put above or below the part of a screen that scrolls. */

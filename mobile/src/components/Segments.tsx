@@ -7,7 +7,7 @@ import { Type } from "./Type";
 const useStyles = themed(palette => ({
     pill: { ...cardSurface(palette), borderRadius: 99, overflow: "hidden" },
     track: { flexGrow: 1 },
-    option: { flexGrow: 1, paddingHorizontal: 6, borderRadius: 99, borderWidth: 3, borderColor: palette.card },
+    option: { flexGrow: 1, paddingHorizontal: 4, borderRadius: 99, borderWidth: 3, borderColor: palette.card },
     chosen: { backgroundColor: palette.raised },
 }));
 

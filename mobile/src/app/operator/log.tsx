@@ -3,7 +3,8 @@ import { ListRow } from "@/components/ListRow";
 import { PagedList } from "@/components/PagedList";
 import { Panel } from "@/components/Panel";
 import { useList } from "@/data/reads";
-import { useWords } from "@/services/preferences";
+import { wordAction } from "@/words/actions";
+import { useLanguage, useWords } from "@/services/preferences";
 import { operatorWords } from "@/words/operator";
 import { seoulTimestamp, type AuditEntry } from "@unlisted/common";
 import type { ReactNode } from "react";
@@ -16,12 +17,13 @@ function describe({ operator, at, input }: AuditEntry): string {
 }
 
 export default function LogScreen(): ReactNode {
+    const language = useLanguage();
     const words = useWords(operatorWords);
     return (
         <Panel>
             <BackHeading title={words.log} />
             <PagedList from={useList("GET /admin/audit-log", {})} empty={words.nothing}>
-                {entry => <ListRow card title={entry.action} detail={describe(entry)} />}
+                {entry => <ListRow card title={wordAction(entry.action, language)} detail={describe(entry)} />}
             </PagedList>
         </Panel>
     );

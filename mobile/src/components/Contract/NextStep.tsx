@@ -29,7 +29,7 @@ export function NextStep({ contract, party }: PartyView): ReactNode {
                 {isTimed && <Countdown deadline={contract.deadline} urgent={isMyTurn} />}
             </Row>
             <Type size="caption">
-                {isTimed ? `${words.by(time.deadline(contract.deadline))}. ${explanation}` : explanation}
+                {isTimed ? `${explanation}\n${words.by(time.deadline(contract.deadline))}` : explanation}
             </Type>
             {stage === "confirm" && (
                 <Button

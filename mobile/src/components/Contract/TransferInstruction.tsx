@@ -39,8 +39,8 @@ export function TransferInstruction({ contract, party }: PartyView): ReactNode {
                 <>
                     <CopyRow label={words.settlementAccount} value={contract.settlementAccount!} />
                     <CopyRow
-                        label={words.stillToPay}
-                        value={[formatWon(owed), general.spoken(owed)].filter(Boolean).join(" · ")}
+                        label={report?.rejection === null ? words.notYetSeen : words.stillToPay}
+                        value={[formatWon(owed), general.spoken(owed)].filter(Boolean).join("\n")}
                         copied={String(owed)}
                     />
                     <CopyRow large label={words.reference} value={paymentRef} />

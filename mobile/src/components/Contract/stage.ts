@@ -1,5 +1,5 @@
 import type { contractWords } from "@/words/contract";
-import { partiesToAct, type Contract, type Party } from "@unlisted/common";
+import { awaitsOperator, partiesToAct, type Contract, type Party } from "@unlisted/common";
 
 export type Stage = keyof typeof contractWords.en.stages;
 
@@ -18,5 +18,6 @@ export function stageOf({ contract, party }: PartyView): Stage {
     if (contract.state === "awaiting_confirmation") return isMyTurn ? "confirm" : "awaitConfirmation";
     if (contract.state === "awaiting_settlement")
         return party === "seller" ? "awaitPayment" : isMyTurn ? "pay" : "paymentReported";
-    return party === "buyer" ? "awaitShares" : isMyTurn ? "deliver" : "sharesReported";
+    if (party === "seller") return isMyTurn ? "deliver" : "sharesReported";
+    return awaitsOperator(contract) ? "awaitCheck" : "awaitShares";
 }

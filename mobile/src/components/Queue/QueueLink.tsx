@@ -26,8 +26,7 @@ export function QueueLink({ contractId, paymentRef, chip, about, amount }: Props
                 </Type>
                 {chip}
             </Row>
-            <Row spread wrap>
-                <Type size="caption">{about}</Type>
+            <Row><Type size="caption" fill>{about}</Type>
                 <Type size="figure">{formatWon(amount)}</Type>
             </Row>
         </Tappable>

@@ -25,7 +25,7 @@ interface Props {
 export function StatementReview({ statement, preview, onEdit }: Props): ReactNode {
     const general = useWords(generalWords);
     const words = useWords(statementWords);
-    const [shown, setShown] = useState<Decision["verdict"] | "all">("all");
+    const [shown, setShown] = useState("all");
     // Anything doubtful starts unticked.
     const [rows, setRows] = useState<Decision[]>(() =>
         preview.rows.map(row => ({
@@ -65,7 +65,7 @@ export function StatementReview({ statement, preview, onEdit }: Props): ReactNod
             <Band at="top">
                 <Segments
                     label={general.show}
-                    options={{ all: general.all, ...words.verdicts }}
+                    options={Object.fromEntries([["all", general.all], ...Object.entries(words.verdicts).filter(([verdict]) => counts[verdict])])}
                     counts={counts}
                     value={shown}
                     onChange={setShown}

@@ -3,7 +3,8 @@ import { generalWords } from "@/words/general";
 import { wordMessage } from "@/words/steps";
 import { talkWords } from "@/words/talk";
 import { timeWords } from "@/words/time";
-import { type Negotiation } from "@unlisted/common";
+import { useServerNow } from "@/services/connection";
+import { seoulDay, seoulTime, type Negotiation } from "@unlisted/common";
 import type { ReactNode } from "react";
 import { Avatar } from "../Avatar";
 import { Badge } from "../Badge";
@@ -16,6 +17,7 @@ import { Type } from "../Type";
 export function ThreadRow({ thread, card }: { thread: Negotiation; card?: boolean }): ReactNode {
     const language = useLanguage();
     const words = useWords(talkWords);
+    const [day, today] = [seoulDay(thread.lastMessageAt), seoulDay(useServerNow())];
     const title = (
         <>
             {thread.companyName}{" "}
@@ -35,7 +37,7 @@ export function ThreadRow({ thread, card }: { thread: Negotiation; card?: boolea
         >
             <Trailing>
                 <Row>
-                    <Type size="tiny">{timeWords[language].moment(thread.lastMessageAt)}</Type>
+                    <Type size="tiny">{day === today ? seoulTime(thread.lastMessageAt) : timeWords[language].shortDate(day)}</Type>
                     <Badge count={Object.values(thread.unread)[0]} />
                 </Row>
                 {thread.isMyTurn ? (

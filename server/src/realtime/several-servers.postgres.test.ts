@@ -1,0 +1,51 @@
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { Person } from "../../../testing/person";
+import { newDatabase, startCluster } from "../../../testing/postgres-cluster";
+import { killAll, startPlatform } from "../../../testing/processes";
+
+let cluster, servers, market;
+
+beforeAll(async () => {
+    cluster = await startCluster();
+    ({ servers, market } = await startPlatform(await newDatabase(cluster.url), 3));
+});
+afterAll(() => cluster.remove().finally(killAll));
+
+test("events larger than one notification, and a sign-out, reach sockets on other processes", async () => {
+    const { seller, buyer, thread } = await market.trade("thread");
+    const [sellers, buyers] = [await seller.connect(servers[1].url), await buyer.connect(servers[2].url)];
+    expect(await buyers.say(thread.id, "\u0001".repeat(1000))).toEqual(await sellers.event("message.new"));
+    const { id } = await seller.accept(thread);
+    expect(await buyers.event("contract.updated")).toEqual(await buyer.contract({ id }));
+    await buyer.send("POST /auth/sign-out", buyer.tokens);
+    expect(await buyers.closed).toBe(4401);
+});
+
+test("failed sign-ins are counted across processes", async () => {
+    const [guesser, statuses] = [new Person(market), []];
+    while (statuses.length < 12) {
+        guesser.url = servers[statuses.length % 3].url;
+        statuses.push((await guesser.attempt("POST /auth/sign-in", { email: guesser.email, password: "wrong" })).status);
+    }
+    expect(statuses).toEqual([...Array(10).fill(401), 429, 429]);
+});
+
+test("when a process is killed, the others' clients are told to resync", async () => {
+    const device = await market.operator.connect(servers[1].url);
+    await servers[2].stop("SIGKILL");
+    expect(await device.closed).toBe(1012);
+});
+
+test("while the database is away requests get 503, and the servers recover without a restart", async () => {
+    const { buyer, company } = await market.trade("company");
+    const place = () => buyer.attempt("POST /orders", market.terms(company, { side: "buy" }));
+    await cluster.crash();
+    expect([await place(), await buyer.attempt("GET /me"), await buyer.attempt("GET /health")]).toMatchObject(Array(3).fill({ status: 503 }));
+    await cluster.start();
+    const hearsAnOrder = async () => {
+        const device = await buyer.connect(servers[1].url);
+        await place();
+        return device.event("order.updated");
+    };
+    await expect.poll(hearsAnOrder).toMatchObject({ status: "open" });
+});
