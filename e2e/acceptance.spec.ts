@@ -20,7 +20,10 @@ test("2. Tick validation", async ({ market, open }) => {
 test("3. Sell reservation", async ({ market, open }) => {
     const { seller, company } = await market.trade("company");
     const phone = await open(seller, `/companies/${company.id}`);
-    for (const [Shares, outcome] of [["60", "Timeline"], ["50", "Only 40 shares are available"]]) {
+    for (const [Shares, outcome] of [
+        ["60", "Timeline"],
+        ["50", "Only 40 shares are available"],
+    ]) {
         await phone.tap("Place Order");
         await phone.choose("Sell");
         await phone.fill({ "Price per share": "20000", Shares });
@@ -86,7 +89,11 @@ test("8. Confirmation timeout", async ({ market, open }) => {
 
 test("9. Settlement", async ({ market, open }) => {
     const { operator, seller, buyer, company, id } = await market.trade("awaiting_settlement");
-    const [desk, buyers, sellers] = [await open(operator, `/operator/contracts/${id}`), await open(buyer, `/companies/${company.id}`), await open(seller, "/my")];
+    const [desk, buyers, sellers] = [
+        await open(operator, `/operator/contracts/${id}`),
+        await open(buyer, `/companies/${company.id}`),
+        await open(seller, "/my"),
+    ];
     await buyers.sees("No settled trades yet");
     for (const step of ["Payment received", "Shares transferred"]) {
         await desk.tap(step);
@@ -127,7 +134,11 @@ test("11. Unverified investor", async ({ market, open }) => {
 
 test("12. Suspension", async ({ market, open }) => {
     const { operator, seller, buyer, company } = await market.trade("order");
-    const [desk, buyers, sellers] = [await open(operator, `/operator/companies/${company.id}`), await open(buyer, `/companies/${company.id}`), await open(seller, "/orders")];
+    const [desk, buyers, sellers] = [
+        await open(operator, `/operator/companies/${company.id}`),
+        await open(buyer, `/companies/${company.id}`),
+        await open(seller, "/orders"),
+    ];
     await expect(buyers.button("Propose")).toBeEnabled();
     await desk.role("button", "Suspend").first().click();
     await desk.confirm("Suspend");

@@ -7,13 +7,26 @@ test("a newcomer signs up, is rejected, resubmits, and sells without signing in 
     await phone.choose("Sign up");
     await phone.fill({ Email: "Newcomer@Example.com", Password: PASSWORD });
     await phone.tap("Sign up");
-    await phone.fill({ "Legal name": "정새봄", "Date of birth": "1990.3.1", Bank: "Test Bank", "Account number": "110-234-567890" });
+    await phone.fill({
+        "Legal name": "정새봄",
+        "Date of birth": "1990.3.1",
+        Bank: "Test Bank",
+        "Account number": "110-234-567890",
+    });
     await phone.tap("Submit for verification");
     await phone.sees("An operator is checking your details");
 
     await desk.tab("Companies");
     await desk.tap("Register a company");
-    await desk.fill({ Name: "새봄테크", Sector: "Software", Founded: "2020", Employees: "12명", "Share class": "Common", "Par value": "500원", "Tick size": "50" });
+    await desk.fill({
+        Name: "새봄테크",
+        Sector: "Software",
+        Founded: "2020",
+        Employees: "12명",
+        "Share class": "Common",
+        "Par value": "500원",
+        "Tick size": "50",
+    });
     await desk.confirm("Save");
     await desk.tab("Investors");
     await desk.row("정새봄");
@@ -67,7 +80,10 @@ test("an order's owner is told when it expires", async ({ market, open }) => {
     await phone.sees("Expired");
 });
 
-test("signing out offline leaves nothing for the next person, and ends the sign-in once online", async ({ market, openThread }) => {
+test("signing out offline leaves nothing for the next person, and ends the sign-in once online", async ({
+    market,
+    openThread,
+}) => {
     const { buyer, buyers, company } = await openThread();
     const { accessToken } = await buyers.page.evaluate(() => JSON.parse(sessionStorage.tokens));
     await buyers.fill({ Message: "a private draft" });
@@ -81,7 +97,9 @@ test("signing out offline leaves nothing for the next person, and ends the sign-
     await buyers.sees("No negotiations yet");
     const stored = await buyers.page.evaluate(() => JSON.stringify([sessionStorage, localStorage]));
     for (const trace of ["a private draft", company.name, buyer.id]) expect(stored).not.toContain(trace);
-    await expect.poll(() => buyer.send("GET /me", {}, { authorization: `Bearer ${accessToken}` }).catch(error => error.problem.status)).toBe(401);
+    await expect
+        .poll(() => buyer.send("GET /me", {}, { authorization: `Bearer ${accessToken}` }).catch(error => error.problem.status))
+        .toBe(401);
 });
 
 test("a link opened while signed out leads to sign-in, and then to that screen", async ({ market, open }) => {
@@ -104,9 +122,15 @@ test("a server fault while refreshing signs nobody out, and Home and Talk paint 
     const phone = await open(buyer, "/talk");
     await phone.sees(company.name);
     await phone.page.route("**/auth/refresh", route => route.fulfill({ status: 503 }), { times: 2 });
-    await Promise.all([phone.page.waitForResponse(response => response.url().endsWith("/auth/refresh") && response.ok()), market.pass(DAY_MS)]);
+    await Promise.all([
+        phone.page.waitForResponse(response => response.url().endsWith("/auth/refresh") && response.ok()),
+        market.pass(DAY_MS),
+    ]);
     await phone.page.waitForResponse("**/me/home");
-    await phone.page.route(url => !url.pathname.startsWith("/app"), () => undefined);
+    await phone.page.route(
+        url => !url.pathname.startsWith("/app"),
+        () => undefined,
+    );
     for (const path of ["/", "/talk"]) {
         await phone.go(path);
         await phone.sees(company.name);

@@ -22,18 +22,26 @@ export const test = base.extend({
     open: async ({ browser, market }, use) => {
         const [contexts, faults] = [[], []];
         await use(async (person, path, { preferences, context, ...device } = {}) => {
-            contexts.push((context ??= await browser.newContext({ permissions: ["clipboard-read", "clipboard-write"], ...device })));
+            contexts.push(
+                (context ??= await browser.newContext({ permissions: ["clipboard-read", "clipboard-write"], ...device })),
+            );
             const phone = new Phone(await context.newPage(), market.url);
             phone.page.on("pageerror", error => faults.push(error.stack));
-            phone.page.on("console", line => line.type() === "error" && !/Failed to load resource|WebSocket/.test(line.text()) && faults.push(line.text()));
+            phone.page.on(
+                "console",
+                line =>
+                    line.type() === "error" &&
+                    !/Failed to load resource|WebSocket/.test(line.text()) &&
+                    faults.push(line.text()),
+            );
             phone.page.on("request", request => request.url().includes(market.url) || faults.push(request.url()));
             if (person) await carrySignIn(phone.page, person, preferences);
             if (path) await phone.go(path);
             return phone;
         });
         expect.soft([...faults, ...(await market.faults())]).toEqual([]);
-for (const context of contexts) await context.close();
-        },
+        for (const context of contexts) await context.close();
+    },
 
     /** Both parties in a thread with a pending proposal, each with a `line` that can be cut. */
     openThread: ({ market, open }, use) =>

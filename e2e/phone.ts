@@ -49,7 +49,9 @@ export class Phone {
 
     /** The bubbles from top to bottom. The list reuses its views, so their order in the page says nothing. */
     transcript() {
-        return this.messages().evaluateAll(all => all.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map(bubble => bubble.textContent));
+        return this.messages().evaluateAll(all =>
+            all.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map(bubble => bubble.textContent),
+        );
     }
 
     /** Puts a switchboard between the page and its socket. `loses` picks the frames that never arrive. */

@@ -7,8 +7,12 @@ const LOOKS = {
 };
 
 function findLayoutFaults() {
-    const shown = [...document.querySelectorAll("body *")].filter(element => element.checkVisibility({ visibilityProperty: true }));
-    const controls = shown.filter(element => element.matches("button, input, textarea, [role=tab], [role=radio], [role=checkbox]"));
+    const shown = [...document.querySelectorAll("body *")].filter(element =>
+        element.checkVisibility({ visibilityProperty: true }),
+    );
+    const controls = shown.filter(element =>
+        element.matches("button, input, textarea, [role=tab], [role=radio], [role=checkbox]"),
+    );
     const small = controls.filter(element => element.offsetWidth < 44 || element.offsetHeight < 44);
     const texts = shown.filter(element => element.matches("[dir=auto]") && !element.closest("[role=radiogroup]"));
     const clipped = texts.filter(element => element.getBoundingClientRect().right > innerWidth - 10);
@@ -23,7 +27,12 @@ async function inspect({ page }, name) {
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     await page.screenshot({ path: `test-results/screens/${name}.png` });
     const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-    expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`), name).toEqual([]);
+    expect
+        .soft(
+            serious.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`),
+            name,
+        )
+        .toEqual([]);
     expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
 }
 
@@ -38,7 +47,11 @@ for (const [look, device] of Object.entries(LOOKS)) {
     test(`the investor's screens are accessible and fit: ${look}`, async ({ market, open }) => {
         const { seller, buyer, company, operator } = await market.trade("settled", { shares: 600_000, price: 19_800 });
         await market.trade("settled", { seller, buyer, company, price: 20_400 });
-        await operator.call("POST /admin/companies/:id/disclosures", { id: company.id, title: "Series B closed", body: "Two funds took part." });
+        await operator.call("POST /admin/companies/:id/disclosures", {
+            id: company.id,
+            title: "Series B closed",
+            body: "Two funds took part.",
+        });
         await seller.call("PUT /me/watches/:companyId", { companyId: company.id });
         const { id } = await market.trade("awaiting_confirmation", { seller, buyer, company });
         const { order, thread } = await market.trade("thread", { seller, buyer, company, quantity: 500_000, lot: 400_000 });
@@ -48,11 +61,23 @@ for (const [look, device] of Object.entries(LOOKS)) {
 
         const phone = await open(seller, null, device);
         await tour(phone, `${look}/investor`, {
-            ...{ home: "/", market: "/market", orders: "/orders", talk: "/talk", my: "/my", history: "/history", settings: "/settings" },
+            ...{
+                home: "/",
+                market: "/market",
+                orders: "/orders",
+                talk: "/talk",
+                my: "/my",
+                history: "/history",
+                settings: "/settings",
+            },
             ...{ company: `/companies/${company.id}`, place: `/companies/${company.id}/order`, order: `/orders/${order.id}` },
             ...{ modify: `/orders/${order.id}/modify`, agreement: `/contracts/${id}/agreement`, thread: `/talk/${thread.id}` },
         });
-        for (const [name, label] of Object.entries({ sheet: /^(Counter|역제안)$/, accept: /^(Accept|수락)$/, menu: /^(More|더 보기)$/ })) {
+        for (const [name, label] of Object.entries({
+            sheet: /^(Counter|역제안)$/,
+            accept: /^(Accept|수락)$/,
+            menu: /^(More|더 보기)$/,
+        })) {
             await phone.tap(label);
             await phone.button(/^(Close|닫기)$/).hover();
             await inspect(phone, `${look}/investor-thread-${name}`);
@@ -67,14 +92,29 @@ for (const [look, device] of Object.entries(LOOKS)) {
         await buyer.call("POST /contracts/:id/report-sent", { id });
         await buyer.call("POST /negotiations/:id/reports", { id: thread.id, reason: "The seller asks me to pay directly" });
         const large = await market.trade("awaiting_settlement", { seller, buyer, company, price: 18_000_000 });
-        await operator.call("POST /admin/contracts/:id/deposits", { id: large.id, amount: 100_000_000, depositorName: "이서연" });
+        await operator.call("POST /admin/contracts/:id/deposits", {
+            id: large.id,
+            amount: 100_000_000,
+            depositorName: "이서연",
+        });
         await market.trade("settled", { seller, buyer, company });
 
         const phone = await open(operator, null, device);
-        const paths = { companies: "companies", company: `companies/${company.id}`, investors: "investors", investor: `investors/${seller.id}`, more: "more" };
+        const paths = {
+            companies: "companies",
+            company: `companies/${company.id}`,
+            investors: "investors",
+            investor: `investors/${seller.id}`,
+            more: "more",
+        };
         Object.assign(paths, { holidays: "holidays", log: "log", transcript: `threads/${thread.id}`, statement: "statement" });
-        for (const [name, path] of Object.entries(paths)) await tour(phone, `${look}/operator`, { [name]: `/operator/${path}` });
-        await phone.page.getByRole("textbox").fill(`내용\t입금액\n이서연 ${contract.paymentRef}\t200,000원\n최다른 ${large.contract.paymentRef}\t5,000\n박지원\t7,000`);
+        for (const [name, path] of Object.entries(paths))
+            await tour(phone, `${look}/operator`, { [name]: `/operator/${path}` });
+        await phone.page
+            .getByRole("textbox")
+            .fill(
+                `내용\t입금액\n이서연 ${contract.paymentRef}\t200,000원\n최다른 ${large.contract.paymentRef}\t5,000\n박지원\t7,000`,
+            );
         await phone.tap(/^(Preview|미리 보기)$/);
         await phone.sees("₩7,000");
         await inspect(phone, `${look}/operator-statement-preview`);
@@ -91,7 +131,10 @@ for (const [look, device] of Object.entries(LOOKS)) {
         test(`each state of a contract is accessible and fits for the ${viewer}: ${look}`, async ({ market, open }) => {
             const { operator, ...cast } = await market.trade("company");
             const phone = await open({ operator, ...cast }[viewer], null, device);
-            const show = (name, { id }) => tour(phone, `${look}/contract-${viewer}`, { [name]: `${viewer === "operator" ? "/operator" : ""}/contracts/${id}` });
+            const show = (name, { id }) =>
+                tour(phone, `${look}/contract-${viewer}`, {
+                    [name]: `${viewer === "operator" ? "/operator" : ""}/contracts/${id}`,
+                });
             const at = stage => market.trade(stage, { ...cast, price: 12_345_000 });
             await show("1-confirm", await at("awaiting_confirmation"));
             const [unpaid, paid] = [await at("awaiting_settlement"), await at("paid")];
@@ -100,7 +143,13 @@ for (const [look, device] of Object.entries(LOOKS)) {
             await show("4-deliver", paid);
             await show("5-shares-reported", await cast.seller.call("POST /contracts/:id/report-sent", { id: paid.id }));
             await show("6-settled", await at("settled"));
-            await show("7-failed", await operator.call("POST /admin/contracts/:id/fail", { id: paid.id, reason: "The issuer refused the transfer" }));
+            await show(
+                "7-failed",
+                await operator.call("POST /admin/contracts/:id/fail", {
+                    id: paid.id,
+                    reason: "The issuer refused the transfer",
+                }),
+            );
         });
     }
 }

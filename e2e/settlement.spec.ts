@@ -63,7 +63,9 @@ test("short, excess and unreferenced deposits are sorted, and every won is accou
     const desk = await open(operator, "/operator");
     const paste = async () => {
         await desk.tap("Match a bank statement");
-        await desk.fill({ "Rows from the bank": `내용\t가\t나\n이서연 ${short.paymentRef}\t150,000원\t1\n이서연${excess.paymentRef.toLowerCase()}\t230,000원\t2\n이서연\t20,000원\t3` });
+        await desk.fill({
+            "Rows from the bank": `내용\t가\t나\n이서연 ${short.paymentRef}\t150,000원\t1\n이서연${excess.paymentRef.toLowerCase()}\t230,000원\t2\n이서연\t20,000원\t3`,
+        });
         await desk.tap("Preview");
         await desk.sees("Which column holds the money paid in?");
         await desk.row("가: 150,000원");
@@ -84,7 +86,10 @@ test("short, excess and unreferenced deposits are sorted, and every won is accou
     await phone.sees("Refund due to the buyer₩30,000");
 });
 
-test("a depositor who is not the buyer is flagged before the deposit is recorded, and it can be reversed", async ({ market, open }) => {
+test("a depositor who is not the buyer is flagged before the deposit is recorded, and it can be reversed", async ({
+    market,
+    open,
+}) => {
     const { operator, buyer, id } = await market.trade("awaiting_settlement");
     const desk = await open(operator, `/operator/contracts/${id}`);
     await desk.tap("Record a deposit");
@@ -104,7 +109,10 @@ test("a depositor who is not the buyer is flagged before the deposit is recorded
 test("the parties save the agreement, name an account for the shares, and cancel together", async ({ market, open }) => {
     const { seller, buyer, id } = await market.trade("awaiting_settlement");
     const [buyers, sellers] = [await open(buyer, `/contracts/${id}`), await open(seller, `/contracts/${id}`)];
-    const [download] = await Promise.all([sellers.page.waitForEvent("download"), sellers.tap("Agreement", "Save as PDF", "Back")]);
+    const [download] = await Promise.all([
+        sellers.page.waitForEvent("download"),
+        sellers.tap("Agreement", "Save as PDF", "Back"),
+    ]);
     expect(readFileSync(await download.path(), "latin1")).toMatch(/^%PDF/);
     await buyers.tap("Set the account");
     await buyers.fill({ "Securities firm": "Test Securities", "Account number": "123-45-678901" });

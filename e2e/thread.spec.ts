@@ -5,13 +5,17 @@ test("tapping Accept twice, while another device accepts a rival, makes one cont
     const { seller, sellers, order } = await openThread();
     const rival = await (await market.investor()).propose(order);
     await sellers.tap("Accept");
-    await sellers.page.route("**/accept", route => Promise.all([route.continue(), seller.attempt("POST /proposals/:id/accept", { id: rival.lastProposalId })]));
+    await sellers.page.route("**/accept", route =>
+        Promise.all([route.continue(), seller.attempt("POST /proposals/:id/accept", { id: rival.lastProposalId })]),
+    );
     await sellers.button("Accept and go to the contract").dblclick();
     await sellers.sees(/Your turn: confirm|no longer on offer/);
     expect(await seller.list("GET /contracts")).toHaveLength(1);
 });
 
-test("a counter that arrives while the accept dialog is open is not accepted, and nor are the old terms", async ({ openThread }) => {
+test("a counter that arrives while the accept dialog is open is not accepted, and nor are the old terms", async ({
+    openThread,
+}) => {
     const { seller, sellers, buyers } = await openThread();
     await sellers.tap("Accept");
     await buyers.tap("Propose");
@@ -63,7 +67,10 @@ for (const way of ["out", "in"]) {
         await buyers.say("Do not lose me");
         await buyers.fill({ Message: "Nor this draft" });
         buyers.line.isDown = true;
-        await buyers.page.route(url => !url.pathname.startsWith("/app"), route => route.abort());
+        await buyers.page.route(
+            url => !url.pathname.startsWith("/app"),
+            route => route.abort(),
+        );
         await buyers.page.reload();
         await buyers.sees("You are offline", "10 × ₩20,000", "Do not lose me", "Sending");
         await expect(buyers.field("Message")).toHaveValue("Nor this draft");
@@ -92,7 +99,10 @@ test("Hangul composes cleanly while messages arrive, and Enter does not send mid
     const { seller, buyers, sellers, thread } = await openThread();
     const [keyboard, device] = [await buyers.page.context().newCDPSession(buyers.page), await seller.connect()];
     await buyers.field("Message").focus();
-    for (const strokes of [["ㅅ", "사", "살", "사"], ["라", "람"]]) {
+    for (const strokes of [
+        ["ㅅ", "사", "살", "사"],
+        ["라", "람"],
+    ]) {
         for (const text of strokes) {
             await keyboard.send("Input.imeSetComposition", { text, selectionStart: 1, selectionEnd: 1 });
             await buyers.sees((await device.say(thread.id, `noise ${device.frames.length}`)).text);

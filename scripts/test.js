@@ -26,7 +26,7 @@ async function checkServer() {
 
 async function checkApp() {
     await buildWebApp();
-    await check("App tests on iOS and Android", "jest --maxWorkers 2", { cwd: "mobile" });
+    await check("App tests on iOS and Android", "jest --config mobile/jest.config.js --maxWorkers 2");
     await check("iOS and Android bundles", "expo export -p ios -p android --no-bytecode --output-dir ../.cache/phones", {
         cwd: "mobile",
     });

@@ -11,10 +11,13 @@ export { killAll };
 
 /** Runs a script with only the given settings, so that nothing in the caller's environment can point it elsewhere. */
 export function launch(args, settings, script = "bin/unlisted.js") {
-    const child = spawn(process.execPath, [script, ...args], { env: { EXPO_BASE_URL: "no-push-service", ...TEST_SETTINGS, ...settings } });
+    const child = spawn(process.execPath, [script, ...args], {
+        env: { EXPO_BASE_URL: "no-push-service", ...TEST_SETTINGS, ...settings },
+    });
     running.add(child);
     child.output = "";
-    for (const stream of [child.stdout, child.stderr]) stream.on("data", chunk => (child.output = child.output.slice(-100_000) + chunk));
+    for (const stream of [child.stdout, child.stderr])
+        stream.on("data", chunk => (child.output = child.output.slice(-100_000) + chunk));
     child.stdin.on("error", () => undefined);
     child.ended = once(child, "close").then(([code]) => running.delete(child) && { code, output: child.output.trim() });
     return child;

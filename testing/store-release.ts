@@ -11,7 +11,8 @@ await buyer.call("PUT /contracts/:id/securities-account", { id, broker: "Test Se
 await buyer.call("PUT /me/watches/:companyId", { companyId: company.id });
 await (await buyer.connect()).say(thread.id, "안녕하세요");
 await operator.call("POST /admin/companies/:id/disclosures", { id: company.id, title: "Results", body: "Revenue rose." });
-for (const stage of ["thread", "awaiting_confirmation", "awaiting_settlement", "settled"]) await market.trade(stage, { seller, buyer, company });
+for (const stage of ["thread", "awaiting_confirmation", "awaiting_settlement", "settled"])
+    await market.trade(stage, { seller, buyer, company });
 await operator.call("POST /admin/contracts/:id/fail", { id: (await market.trade("paid")).id, reason: "The issuer refused" });
 await servers[0].stop();
 console.log((await unlisted(["backup", `testing/releases/${VERSION}.backup`], settings)).output);

@@ -21,9 +21,16 @@ async function tradeOnce({ seller, buyer, operator, terms }, acknowledged) {
     const counter = await seller.write("POST /negotiations/:id/proposals", { id: thread.id, price: 20_000, quantity: 10 });
     const { id } = await buyer.write("POST /proposals/:id/accept", { id: counter.id });
     await Promise.all([seller, buyer].map(party => party.write("POST /contracts/:id/confirm", { id })));
-    for (const amount of [50_000, 150_000]) await operator.write("POST /admin/contracts/:id/deposits", { id, amount, depositorName: "이서연" });
+    for (const amount of [50_000, 150_000])
+        await operator.write("POST /admin/contracts/:id/deposits", { id, amount, depositorName: "이서연" });
     await operator.write("POST /admin/contracts/:id/delivered", { id });
-    const made = { orders: [order.id], proposals: [thread.lastProposalId, counter.id], messages: texts.map(text => text.id), deposits: [id, id], settled: [id] };
+    const made = {
+        orders: [order.id],
+        proposals: [thread.lastProposalId, counter.id],
+        messages: texts.map(text => text.id),
+        deposits: [id, id],
+        settled: [id],
+    };
     for (const [kind, ids] of Object.entries(made)) acknowledged[kind].push(...ids);
 }
 
@@ -31,10 +38,13 @@ async function findProblems(settings, servers, traders, acknowledged) {
     // A dead process takes a second or two to be noticed.
     do await setTimeout(3000);
     while (!traders.every(trader => trader.isSynced));
-    const problems = (await Promise.all(traders.map(trader => trader.staleEntities()))).flat().map(id => `A client has a stale copy of ${id}`);
+    const problems = (await Promise.all(traders.map(trader => trader.staleEntities())))
+        .flat()
+        .map(id => `A client has a stale copy of ${id}`);
     for (const [kind, select] of Object.entries(STORED)) {
         const stored = (await query(settings.DATABASE_URL, select)).map(row => row.id);
-        if (stored.sort().join() !== acknowledged[kind].sort().join()) problems.push(`${kind}: ${stored.length} stored, ${acknowledged[kind].length} acknowledged`);
+        if (stored.sort().join() !== acknowledged[kind].sort().join())
+            problems.push(`${kind}: ${stored.length} stored, ${acknowledged[kind].length} acknowledged`);
     }
     const audit = await unlisted(["audit"], settings);
     const logged = servers.flatMap(server => server.child.output.match(/.*(deadlock|unexpected error).*/g) ?? []);
@@ -52,7 +62,7 @@ export async function soak({ investors, seconds, faults: faultCount, seed }) {
         const { servers, market } = await startPlatform(settings, 3);
         const client = person => new Trader(person, () => any(servers).url);
         const [pairs, companies] = [[], [await market.company(), await market.company(), await market.company()]];
-        for (let operator; pairs.length < investors / 2; ) {
+        for (let operator; pairs.length < investors / 2;) {
             if (pairs.length % PAIRS_PER_OPERATOR === 0) {
                 operator = client(new Person(market));
                 await unlisted(["operator", "add", operator.person.email], settings, PASSWORD);
@@ -65,7 +75,8 @@ export async function soak({ investors, seconds, faults: faultCount, seed }) {
         const some = people => people.filter(() => any([true, false, false]));
         const FAULTS = {
             "kill -9": (server = any(servers)) => server.stop("SIGKILL").then(() => server.start()),
-            "lost replies": () => some([...traders, ...new Set(pairs.map(pair => pair.operator))]).forEach(trader => (trader.repliesToLose += 3)),
+            "lost replies": () =>
+                some([...traders, ...new Set(pairs.map(pair => pair.operator))]).forEach(trader => (trader.repliesToLose += 3)),
             "PostgreSQL crash": () => cluster.crash().then(cluster.start),
             "cut sockets": () => some(traders).forEach(trader => trader.device?.socket.terminate()),
         };
@@ -85,7 +96,8 @@ export async function soak({ investors, seconds, faults: faultCount, seed }) {
         const keepTrading = async pair => {
             while (isStorming) await tradeOnce(pair, acknowledged).then(() => setTimeout(any([0, 10, 30]) * investors));
         };
-        for (const trader of traders) trader.stayConnected(stopping.signal).catch(error => stopping.signal.aborted || Promise.reject(error));
+        for (const trader of traders)
+            trader.stayConnected(stopping.signal).catch(error => stopping.signal.aborted || Promise.reject(error));
         await Promise.all([storm(), ...pairs.map(keepTrading)]);
         const counts = Object.fromEntries(Object.entries(acknowledged).map(([kind, ids]) => [kind, ids.length]));
         return { ...counts, faults, problems: await findProblems(settings, servers, traders, acknowledged) };

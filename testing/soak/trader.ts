@@ -3,7 +3,11 @@ import { setTimeout } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import { Refused } from "../../server/src/sample/api-caller";
 
-const LISTS = { "order.updated": "GET /orders", "contract.updated": "GET /contracts", "negotiation.updated": "GET /negotiations" };
+const LISTS = {
+    "order.updated": "GET /orders",
+    "contract.updated": "GET /contracts",
+    "negotiation.updated": "GET /negotiations",
+};
 const MAX_TRIES = 400;
 
 /** Someone whose client does what the app does: retries with one key, resends unacknowledged text, and resyncs on reconnecting. */
@@ -22,7 +26,8 @@ export class Trader {
                 this.person.url = this.anyServer();
                 return await attempt();
             } catch (error) {
-                if (tries === MAX_TRIES || (error instanceof Refused && ![429, 503].includes(error.problem.status))) throw error;
+                if (tries === MAX_TRIES || (error instanceof Refused && ![429, 503].includes(error.problem.status)))
+                    throw error;
                 await setTimeout(150);
             }
         }
@@ -65,7 +70,8 @@ export class Trader {
         for (const { id, lastMessage } of this.view.values()) {
             const after = [...(this.messages.get(id) ?? []), undefined].indexOf(undefined);
             if (!lastMessage || after >= lastMessage.seq) continue;
-            for (const data of await this.person.list("GET /negotiations/:id/messages", { id, after })) this.hear({ type: "message.new", data });
+            for (const data of await this.person.list("GET /negotiations/:id/messages", { id, after }))
+                this.hear({ type: "message.new", data });
         }
     }
 
@@ -83,11 +89,19 @@ export class Trader {
     /** The ids of whatever this client has wrong. */
     async staleEntities() {
         const fresh = route => this.persist(() => this.person.list(route));
-        const stale = [...(await fresh("GET /orders")), ...(await fresh("GET /contracts"))].filter(entity => !isDeepStrictEqual(entity, this.view.get(entity.id)));
+        const stale = [...(await fresh("GET /orders")), ...(await fresh("GET /contracts"))].filter(
+            entity => !isDeepStrictEqual(entity, this.view.get(entity.id)),
+        );
         for (const thread of await fresh("GET /negotiations")) {
             const ids = (await this.persist(() => this.person.messages(thread))).map(message => message.id);
             const known = this.view.get(thread.id);
-            if (!isDeepStrictEqual([ids, thread.state, thread.contractState], [this.messages.get(thread.id), known?.state, known?.contractState])) stale.push(thread);
+            if (
+                !isDeepStrictEqual(
+                    [ids, thread.state, thread.contractState],
+                    [this.messages.get(thread.id), known?.state, known?.contractState],
+                )
+            )
+                stale.push(thread);
         }
         return stale.map(entity => entity.id);
     }

@@ -5,8 +5,6 @@ import { useSession } from "./session";
 import { revokeOldSessions } from "./sign-in";
 import { connect, disconnect, onEvent } from "./socket";
 
-
-
 /** Null means not yet known, which is not offline. */
 function followNetwork(isConnected: boolean | null): void {
     if (isConnected === false) return disconnect("down");

@@ -30,8 +30,11 @@ export const contractWords = bilingual(
                 "The operator is checking",
                 "You reported the shares in time, so the contract will not time out meanwhile.",
             ],
-            awaitCheck: ["The operator is checking", "The seller reported the shares sent. Your payment stays held until that is confirmed."],
-awaitShares: ["Waiting for the shares", "Your payment is held. If the shares do not come, it is refunded."],
+            awaitCheck: [
+                "The operator is checking",
+                "The seller reported the shares sent. Your payment stays held until that is confirmed.",
+            ],
+            awaitShares: ["Waiting for the shares", "Your payment is held. If the shares do not come, it is refunded."],
         },
         todo: {
             confirm: "Confirm the contract",
@@ -44,7 +47,8 @@ awaitShares: ["Waiting for the shares", "Your payment is held. If the shares do 
         savePdf: "Save as PDF",
         fingerprint: "Fingerprint of this text (SHA-256)",
         settlementAccount: "Settlement account",
-        stillToPay: "Still to pay", notYetSeen: "Not yet recorded",
+        stillToPay: "Still to pay",
+        notYetSeen: "Not yet recorded",
         reference: "Reference for the transfer memo",
         sent: { buyer: "I have sent the payment", seller: "I have sent the shares" },
         sentExplanation:
@@ -61,7 +65,8 @@ awaitShares: ["Waiting for the shares", "Your payment is held. If the shares do 
         accountNumber: "Account number",
         recipient: "Transfer to",
         steps: {
-            buyer: "Buyer confirmation", seller: "Seller confirmation",
+            buyer: "Buyer confirmation",
+            seller: "Seller confirmation",
             payment: "Buyer payment",
             delivery: "Seller delivery",
             operator: "Operator confirmation",
@@ -79,7 +84,10 @@ awaitShares: ["Waiting for the shares", "Your payment is held. If the shares do 
         sharesReturned: "No shares changed hands. They stay with the seller, and the quantity went back to the order.",
         nothingPaid: "No money was received, so there is nothing to refund.",
         money: {
-            refundDue: "Refund due to the buyer", refundSent: "Refund sent to the buyer", payoutDue: "Payout due to the seller", payoutSent: "Payout sent to the seller",
+            refundDue: "Refund due to the buyer",
+            refundSent: "Refund sent to the buyer",
+            payoutDue: "Payout due to the seller",
+            payoutSent: "Payout sent to the seller",
         },
         askToCancel: "Ask to cancel",
         cancelExplanation:
@@ -111,7 +119,7 @@ awaitShares: ["Waiting for the shares", "Your payment is held. If the shares do 
             deliver: ["내 차례: 주식 이전", "매수인의 대금을 보관 중이며, 주식이 이전되면 지급합니다."],
             sharesReported: ["운영자가 확인 중입니다", "기한 안에 이전을 알렸으므로 확인 중에는 계약이 만료되지 않습니다."],
             awaitCheck: ["운영자가 확인 중입니다", "매도인이 주식을 이전했다고 알렸습니다. 확인될 때까지 대금은 보관됩니다."],
-awaitShares: ["주식 이전을 기다립니다", "대금을 보관 중입니다. 주식이 오지 않으면 환불됩니다."],
+            awaitShares: ["주식 이전을 기다립니다", "대금을 보관 중입니다. 주식이 오지 않으면 환불됩니다."],
         },
         todo: {
             confirm: "계약 확인하기",
@@ -124,7 +132,8 @@ awaitShares: ["주식 이전을 기다립니다", "대금을 보관 중입니다
         savePdf: "PDF로 저장",
         fingerprint: "이 문안의 해시(SHA-256)",
         settlementAccount: "결제 계좌",
-        stillToPay: "남은 금액", notYetSeen: "아직 기록되지 않은 금액",
+        stillToPay: "남은 금액",
+        notYetSeen: "아직 기록되지 않은 금액",
         reference: "받는 분 통장에 표시할 입금 코드",
         sent: { buyer: "송금했습니다", seller: "주식을 이전했습니다" },
         sentExplanation: "이체가 끝난 뒤에만 알려 주세요. 한 번만 알릴 수 있으며, 그 뒤에는 계약을 취소할 수 없습니다.",
@@ -158,7 +167,12 @@ awaitShares: ["주식 이전을 기다립니다", "대금을 보관 중입니다
         missedBy: parties => `불이행: ${parties}`,
         sharesReturned: "주식은 이전되지 않고 매도인에게 남으며, 수량은 주문으로 돌아갔습니다.",
         nothingPaid: "입금된 금액이 없어 환불할 것이 없습니다.",
-        money: { refundDue: "매수인 환불 예정", refundSent: "매수인 환불 완료", payoutDue: "매도인 지급 예정", payoutSent: "매도인 지급 완료" },
+        money: {
+            refundDue: "매수인 환불 예정",
+            refundSent: "매수인 환불 완료",
+            payoutDue: "매도인 지급 예정",
+            payoutSent: "매도인 지급 완료",
+        },
         askToCancel: "취소 요청",
         cancelExplanation:
             "양측이 모두 동의해야 계약이 끝나며, 이때는 불이행으로 남지 않습니다. 그 전까지 기한은 계속 진행됩니다.",

@@ -3,6 +3,17 @@ const ACTIVE = "state NOT IN ('settled', 'failed')";
 const SHARD = "'platform:' || right(id::text, 1)";
 const MONTH = "to_char(settled_at + interval '9 hours', 'YYYY-MM')";
 
+export const COUNTED_ROWS = `
+    SELECT user_id::text AS owner, 'orders:' || status AS name, 1 AS value FROM orders
+    UNION ALL SELECT ${SHARD}, 'problems', 1 FROM reports WHERE resolved_at IS NULL
+    UNION ALL SELECT ${SHARD}, 'disbursements', 1 FROM (SELECT contract_id AS id FROM disbursements WHERE state = 'due') d
+    UNION ALL SELECT ${SHARD}, t.* FROM contracts, LATERAL (VALUES
+        ('received', received), ('held', held), ('due', refund_due + payout_due), ('sent', refund_sent + payout_sent),
+        ('payment', (state = 'awaiting_settlement')::int), ('delivery', (state = 'paid')::int)) t
+    UNION ALL SELECT party::text, t.* FROM contracts, LATERAL (VALUES (buyer_id, ':bought'), (seller_id, ':sold')) p (party, verb),
+        LATERAL (VALUES ('settled', 1), (${MONTH} || ':trades', 1), (${MONTH} || verb, amount)) t WHERE state = 'settled'
+    UNION ALL SELECT (CASE party WHEN 'buyer' THEN buyer_id ELSE seller_id END)::text, 'defaulted', 1 FROM contracts, unnest(defaulters) party`;
+
 /** What must always hold, each with a query for the `id` of every row that breaks it. Written apart from the commands on purpose. */
 export const INVARIANTS: Record<string, string> = {
     "A holding reserves its live sell orders and active sales, and no more than it has": `
@@ -95,14 +106,6 @@ export const INVARIANTS: Record<string, string> = {
     "The running totals equal the rows that they count": `
         SELECT owner || ' ' || name AS id FROM (
             SELECT owner, name, -value AS value FROM tallies
-            UNION ALL SELECT user_id::text, 'orders:' || status, 1 FROM orders
-            UNION ALL SELECT ${SHARD}, 'problems', 1 FROM reports WHERE resolved_at IS NULL
-            UNION ALL SELECT ${SHARD}, 'disbursements', 1 FROM (SELECT contract_id AS id FROM disbursements WHERE state = 'due') d
-            UNION ALL SELECT ${SHARD}, t.* FROM contracts, LATERAL (VALUES
-                ('received', received), ('held', held), ('due', refund_due + payout_due), ('sent', refund_sent + payout_sent),
-                ('payment', (state = 'awaiting_settlement')::int), ('delivery', (state = 'paid')::int)) t
-            UNION ALL SELECT party::text, t.* FROM contracts, LATERAL (VALUES (buyer_id, ':bought'), (seller_id, ':sold')) p (party, verb),
-                LATERAL (VALUES ('settled', 1), (${MONTH} || ':trades', 1), (${MONTH} || verb, amount)) t WHERE state = 'settled'
-            UNION ALL SELECT (CASE party WHEN 'buyer' THEN buyer_id ELSE seller_id END)::text, 'defaulted', 1 FROM contracts, unnest(defaulters) party
+            UNION ALL ${COUNTED_ROWS}
         ) t GROUP BY owner, name HAVING sum(value) <> 0`,
 };

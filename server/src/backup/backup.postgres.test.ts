@@ -12,7 +12,10 @@ const refused = cause => ({ code: 1, output: expect.stringContaining(cause) });
 test("data moves whole from the embedded database to PostgreSQL under a new key, and back", { timeout: 240_000 }, async () => {
     const [embedded, postgres] = [{ DATA_DIR: scratchFolder() }, await emptyDatabase()];
     const embeddedAgain = { DATA_DIR: scratchFolder(), SECRET_KEY: postgres.SECRET_KEY };
-    const { servers: [first], market } = await startPlatform(embedded);
+    const {
+        servers: [first],
+        market,
+    } = await startPlatform(embedded);
     const { operator, buyer, thread, id } = await sceneForEveryRoute(market);
     await buyer.call("PUT /contracts/:id/securities-account", { id, broker: "Broker", number: "1234567890" });
     await (await buyer.connect()).say(thread.id, 'two\r\nlines\u2028, "quoted" \\ 한글 😀');
@@ -26,13 +29,17 @@ test("data moves whole from the embedded database to PostgreSQL under a new key,
     const before = await everything();
     await first.stop();
 
-    for (const [from, to] of [[embedded, postgres], [postgres, embeddedAgain]]) {
+    for (const [from, to] of [
+        [embedded, postgres],
+        [postgres, embeddedAgain],
+    ]) {
         const file = join(scratchFolder(), "backup");
         expect(await unlisted(["backup", file], from)).toEqual({ code: 0, output: expect.stringContaining("1  contracts") });
         expect(statSync(file).mode & 0o077).toBe(0);
         writeFileSync(`${file}.cut`, readFileSync(file).subarray(0, -5));
         expect(await unlisted(["restore", `${file}.cut`], to)).toEqual(refused("not a whole backup"));
-        if (from === postgres) expect(await unlisted(["restore", file], { ...to, SECRET_KEY: "" })).toEqual(refused("Set SECRET_KEY"));
+        if (from === postgres)
+            expect(await unlisted(["restore", file], { ...to, SECRET_KEY: "" })).toEqual(refused("Set SECRET_KEY"));
         expect(await unlisted(["restore", file], to)).toEqual({ code: 0, output: expect.stringContaining("Restored") });
         expect(await unlisted(["restore", file], to)).toEqual(refused("already has data"));
         const server = await new ServerProcess({ ...to, PORT: first.settings.PORT }).start();

@@ -27,15 +27,22 @@ test.each([
 
 test("a server keeps its metrics private, holds its port, and stops cleanly; its data refuses a wrong key or an older release", async () => {
     const [settings, METRICS_PORT] = [await emptyDatabase(), await freePort()];
-    const { servers: [server], market } = await startPlatform({ ...settings, METRICS_PORT });
+    const {
+        servers: [server],
+        market,
+    } = await startPlatform({ ...settings, METRICS_PORT });
     const { buyer, order } = await market.trade("order");
     expect((await fetch(`${server.url}/metrics`)).status).toBe(404);
     expect(await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text()).toContain('route="POST /orders"');
-    expect(await unlisted(["serve"], { ...(await emptyDatabase()), PORT: server.settings.PORT })).toEqual(oneLine("already in use"));
+    expect(await unlisted(["serve"], { ...(await emptyDatabase()), PORT: server.settings.PORT })).toEqual(
+        oneLine("already in use"),
+    );
     const device = await buyer.connect();
     expect([(await server.stop()).code, await device.closed]).toEqual([0, 1012]);
 
-    expect(await unlisted(["serve"], { ...settings, SECRET_KEY: "x".repeat(32) })).toEqual(oneLine("SECRET_KEY is not the key"));
+    expect(await unlisted(["serve"], { ...settings, SECRET_KEY: "x".repeat(32) })).toEqual(
+        oneLine("SECRET_KEY is not the key"),
+    );
     await tamper(settings, "UPDATE orders SET quantity = 11");
     expect(await unlisted(["audit"], settings)).toEqual({ code: 1, output: expect.stringContaining(order.id) });
     await tamper(settings, "INSERT INTO migrations (name, run_on) VALUES ('9999_future', now())");
@@ -44,15 +51,21 @@ test("a server keeps its metrics private, holds its port, and stops cleanly; its
 
 test("the command line resets a password and removes an operator, ending their sign-ins", async () => {
     const settings = await emptyDatabase();
-    const { servers: [server], market } = await startPlatform(settings);
+    const {
+        servers: [server],
+        market,
+    } = await startPlatform(settings);
     const person = await market.newcomer();
     const device = await market.operator.connect();
     if (settings.DATA_DIR) await server.stop();
     expect(await unlisted(["operator", "add", person.email], settings, PASSWORD)).toEqual(oneLine("already exists"));
-    expect(await unlisted(["password", "reset", person.email.toUpperCase()], settings, "a new password\r\n")).toMatchObject({ code: 0 });
+    expect(await unlisted(["password", "reset", person.email.toUpperCase()], settings, "a new password\r\n")).toMatchObject({
+        code: 0,
+    });
     expect(await unlisted(["operator", "remove", OPERATOR_EMAIL], settings)).toMatchObject({ code: 0 });
     if (settings.DATA_DIR) await server.start();
     else expect(await device.closed).toBe(4401);
-    for (const account of [person, market.operator]) await expect(account.call("GET /me")).rejects.toThrow("The email or the password is wrong");
+    for (const account of [person, market.operator])
+        await expect(account.call("GET /me")).rejects.toThrow("The email or the password is wrong");
     await person.enter("sign-in", person.email, "a new password");
 });

@@ -6,6 +6,7 @@ import { Database } from "./database";
 import { columnTypes } from "./row-shapes";
 
 const OLDEST_POSTGRES = 150_000;
+export const SESSION_SETTINGS = "SET timezone = 'UTC'; SET datestyle = 'ISO'; SET jit = off";
 
 export function postgresOptions(connectionString: string): pg.ClientConfig {
     return {
@@ -21,8 +22,7 @@ function createPool(config: pg.PoolConfig, log: Logger, ...onConnect: string[]):
     const prepare = async (client: pg.ClientBase): Promise<void> => {
         // The query in progress reports the fault. Without a listener it would also end the process.
         client.on("error", () => undefined);
-        for (const statement of [...onConnect, "SET timezone = 'UTC'; SET datestyle = 'ISO'; SET jit = off"])
-            await client.query(statement);
+        for (const statement of [...onConnect, SESSION_SETTINGS]) await client.query(statement);
     };
     const pool = new pg.Pool({ ...config, idleTimeoutMillis: 0, onConnect: prepare });
     return pool.on("error", err => log.warn({ err }, "lost an idle database connection"));

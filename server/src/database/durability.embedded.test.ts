@@ -29,26 +29,43 @@ test("a commit syncs to disk, queries never mix, and a new connection starts cle
     await database.close();
 });
 
-test("kills during the first start and under writes lose nothing, and a second process is refused", { timeout: 120_000 + KILLS * 15_000 }, async () => {
-    const settings = { DATA_DIR: scratchFolder() };
-    const first = launch(["serve"], settings);
-    await expect.poll(() => fs.existsSync(join(settings.DATA_DIR, "database.new", "base")), { interval: 2, timeout: 60_000 }).toBe(true);
-    first.kill("SIGKILL");
-    await first.ended;
+test(
+    "kills during the first start and under writes lose nothing, and a second process is refused",
+    { timeout: 120_000 + KILLS * 15_000 },
+    async () => {
+        const settings = { DATA_DIR: scratchFolder() };
+        const first = launch(["serve"], settings);
+        await expect
+            .poll(() => fs.existsSync(join(settings.DATA_DIR, "database.new", "base")), { interval: 2, timeout: 60_000 })
+            .toBe(true);
+        first.kill("SIGKILL");
+        await first.ended;
 
-    const { servers: [server], market } = await startPlatform(settings);
-    expect(await unlisted(["audit"], settings)).toEqual({ code: 1, output: expect.stringContaining("is in use by another process") });
-    const { buyer, company } = await market.trade("company");
-    const acknowledged = [];
-    const place = async () => acknowledged.push((await buyer.call("POST /orders", market.terms(company, { side: "buy" }))).id);
-    const keepPlacing = () => place().then(keepPlacing, () => undefined);
-    for (let kill = 0; kill < KILLS; kill++) {
-        await place();
-        await Promise.all([keepPlacing(), keepPlacing(), setTimeout(50 + ((kill * 137) % 400)).then(() => server.stop("SIGKILL"))]);
-        await server.start();
-    }
-    expect((await buyer.list("GET /orders")).map(order => order.id)).toEqual(expect.arrayContaining(acknowledged));
-    await server.stop();
-    expect(await unlisted(["audit"], settings)).toMatchObject({ code: 0 });
-    console.log(`${acknowledged.length} acknowledged orders outlasted ${KILLS} kills`);
-});
+        const {
+            servers: [server],
+            market,
+        } = await startPlatform(settings);
+        expect(await unlisted(["audit"], settings)).toEqual({
+            code: 1,
+            output: expect.stringContaining("is in use by another process"),
+        });
+        const { buyer, company } = await market.trade("company");
+        const acknowledged = [];
+        const place = async () =>
+            acknowledged.push((await buyer.call("POST /orders", market.terms(company, { side: "buy" }))).id);
+        const keepPlacing = () => place().then(keepPlacing, () => undefined);
+        for (let kill = 0; kill < KILLS; kill++) {
+            await place();
+            await Promise.all([
+                keepPlacing(),
+                keepPlacing(),
+                setTimeout(50 + ((kill * 137) % 400)).then(() => server.stop("SIGKILL")),
+            ]);
+            await server.start();
+        }
+        expect((await buyer.list("GET /orders")).map(order => order.id)).toEqual(expect.arrayContaining(acknowledged));
+        await server.stop();
+        expect(await unlisted(["audit"], settings)).toMatchObject({ code: 0 });
+        console.log(`${acknowledged.length} acknowledged orders outlasted ${KILLS} kills`);
+    },
+);

@@ -40,7 +40,9 @@ test("while the database is away requests get 503, and the servers recover witho
     const { buyer, company } = await market.trade("company");
     const place = () => buyer.attempt("POST /orders", market.terms(company, { side: "buy" }));
     await cluster.crash();
-    expect([await place(), await buyer.attempt("GET /me"), await buyer.attempt("GET /health")]).toMatchObject(Array(3).fill({ status: 503 }));
+    expect([await place(), await buyer.attempt("GET /me"), await buyer.attempt("GET /health")]).toMatchObject(
+        Array(3).fill({ status: 503 }),
+    );
     await cluster.start();
     const hearsAnOrder = async () => {
         const device = await buyer.connect(servers[1].url);

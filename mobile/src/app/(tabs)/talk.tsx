@@ -17,7 +17,10 @@ export default function TalkScreen(): ReactNode {
     const { data: active, loadMore } = useList("GET /negotiations", { phase: "active" });
     const unread = useRead("GET /me/home", {}).data?.unread;
     // Without this the tab's badge could count messages that are nowhere to be seen.
-    const ended = unread && !loadMore ? active?.reduce((left, thread) => Math.max(left - Object.values(thread.unread)[0]!, 0), unread) : 0;
+    const ended =
+        unread && !loadMore
+            ? active?.reduce((left, thread) => Math.max(left - Object.values(thread.unread)[0]!, 0), unread)
+            : 0;
     return (
         <Panel>
             <TabHeading icon="comments" title={general.tabs.talk}>

@@ -26,7 +26,10 @@ export function QueueLink({ contractId, paymentRef, chip, about, amount }: Props
                 </Type>
                 {chip}
             </Row>
-            <Row><Type size="caption" fill>{about}</Type>
+            <Row>
+                <Type size="caption" fill>
+                    {about}
+                </Type>
                 <Type size="figure">{formatWon(amount)}</Type>
             </Row>
         </Tappable>

@@ -65,7 +65,10 @@ export function StatementReview({ statement, preview, onEdit }: Props): ReactNod
             <Band at="top">
                 <Segments
                     label={general.show}
-                    options={Object.fromEntries([["all", general.all], ...Object.entries(words.verdicts).filter(([verdict]) => counts[verdict])])}
+                    options={Object.fromEntries([
+                        ["all", general.all],
+                        ...Object.entries(words.verdicts).filter(([verdict]) => counts[verdict]),
+                    ])}
                     counts={counts}
                     value={shown}
                     onChange={setShown}

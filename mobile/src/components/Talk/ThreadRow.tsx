@@ -1,9 +1,9 @@
+import { useServerNow } from "@/services/connection";
 import { useLanguage, useWords } from "@/services/preferences";
 import { generalWords } from "@/words/general";
 import { wordMessage } from "@/words/steps";
 import { talkWords } from "@/words/talk";
 import { timeWords } from "@/words/time";
-import { useServerNow } from "@/services/connection";
 import { seoulDay, seoulTime, type Negotiation } from "@unlisted/common";
 import type { ReactNode } from "react";
 import { Avatar } from "../Avatar";
@@ -37,7 +37,9 @@ export function ThreadRow({ thread, card }: { thread: Negotiation; card?: boolea
         >
             <Trailing>
                 <Row>
-                    <Type size="tiny">{day === today ? seoulTime(thread.lastMessageAt) : timeWords[language].shortDate(day)}</Type>
+                    <Type size="tiny">
+                        {day === today ? seoulTime(thread.lastMessageAt) : timeWords[language].shortDate(day)}
+                    </Type>
                     <Badge count={Object.values(thread.unread)[0]} />
                 </Row>
                 {thread.isMyTurn ? (
