@@ -5,9 +5,17 @@ import { gzipSync } from "node:zlib";
 import { run, unlessUnchanged } from "./steps.js";
 
 const SHARED = ["package.json", "common/src", "scripts/builds.js"];
-const APP = ["src", "assets", "public", "index.ts", "app.json", "app.config.js", "metro.config.js", "package.json"].map(
-    path => `mobile/${path}`,
-);
+const APP = [
+    "src",
+    "assets",
+    "public",
+    "index.ts",
+    "app.json",
+    "app.config.js",
+    "metro.config.js",
+    "babel.config.js",
+    "package.json",
+].map(path => `mobile/${path}`);
 const { resolve } = createRequire(new URL("../mobile/package.json", import.meta.url));
 
 export function buildServer() {

@@ -1,6 +1,6 @@
 import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { chownSync } from "node:fs";
+import { chownSync, realpathSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { promisify } from "node:util";
 import pg from "pg";
@@ -9,7 +9,7 @@ import { freePort, newFolder, removeFolder } from "./scratch";
 
 const NOBODY = 65534;
 
-export const postgresProgram = name => join(dirname(initdb), name);
+export const postgresProgram = name => join(dirname(realpathSync(initdb)), name);
 
 /** A throwaway PostgreSQL on loopback, so that tests may restart it and never touch anyone's real one. */
 export async function startCluster({ fsync = false } = {}) {

@@ -123,7 +123,7 @@ test("rejecting a report after the deadline times the contract out", async () =>
 
 test("both parties together can cancel, but not once money is reported or recorded", async () => {
     const { seller, buyer, company, id } = await market.trade("awaiting_settlement");
-    for (const _ of [1, 2])
+    for (let asked = 0; asked < 2; asked++)
         expect(await buyer.call("POST /contracts/:id/cancel", { id })).toMatchObject({
             state: "awaiting_settlement",
             cancelRequestedBy: "buyer",
