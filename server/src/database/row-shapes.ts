@@ -1,16 +1,17 @@
 import type { Instant } from "@unlisted/common";
 import pg from "pg";
 
-function remembering(convert: (name: string) => string): (name: string) => string {
-    const known = new Map<string, string>();
+function remembering<Value>(convert: (name: string) => Value): (name: string) => Value {
+    const known = new Map<string, Value>();
     return name => known.get(name) ?? known.set(name, convert(name)).get(name)!;
 }
 
 export const toCamel = remembering(name => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()));
 export const toSnake = remembering(name => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`));
 
+/** From "2027-01-04 01:00:00.02+00". Every connection is in UTC, and this is far cheaper than a Date. */
 function readInstant(text: string): Instant {
-    return new Date(text).toISOString();
+    return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, "0").slice(0, 3)}Z`;
 }
 
 function readInteger(text: string): number {
@@ -19,15 +20,15 @@ function readInteger(text: string): number {
     return value;
 }
 
-const INSTANT_COLUMN = /(^|_)at$|^deadline$/;
+const holdsInstants = remembering(column => /(^|_)at$|^deadline$/.test(column));
 
 /** Gives rows that arrive nested in JSON the same shape as plain ones. */
 function reshape(value: unknown, column = ""): unknown {
-    if (typeof value === "string") return value.length > 10 && INSTANT_COLUMN.test(column) ? readInstant(value) : value;
+    if (typeof value === "string") return holdsInstants(column) && value.endsWith("+00:00") ? readInstant(value.slice(0, -3)) : value;
     if (typeof value !== "object" || value === null) return value;
     if (Array.isArray(value)) return value.map(item => reshape(item));
     const row: Record<string, unknown> = {};
-    for (const [key, item] of Object.entries(value)) row[toCamel(key)] = reshape(item, key);
+    for (const key in value) row[toCamel(key)] = reshape(value[key as keyof object], key);
     return row;
 }
 
@@ -48,6 +49,6 @@ export function toRows<Row>({ fields, rows }: pg.QueryArrayResult<unknown[]>): R
 
 export function toColumns(row: object): Record<string, unknown> {
     const columns: Record<string, unknown> = {};
-    for (const [key, value] of Object.entries(row)) columns[toSnake(key)] = value;
+    for (const key in row) columns[toSnake(key)] = row[key as keyof object];
     return columns;
 }

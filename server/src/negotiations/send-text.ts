@@ -10,6 +10,7 @@ import type { Services } from "../services";
 import { threadEnded } from "./thread-refusals";
 
 const MAX_GROUP = 500;
+const LANES = 2;
 
 export interface Draft {
     negotiationId: string;
@@ -105,7 +106,7 @@ function asRepeat(draft: Draft, first: Message): Message | Refusal {
 
 /** Stores texts in groups, one statement for whatever is waiting. Answers the earlier message when a draft is a repeat. */
 export function createTextSender(services: Services): (draft: Draft) => Promise<Message | undefined> {
-    const enqueue = grouped<Draft, Message | Refusal | "twin" | undefined>(MAX_GROUP, async drafts => {
+    async function storeGroup(drafts: Draft[]): Promise<(Message | Refusal | "twin" | undefined)[]> {
         const seen = new Set<string>();
         const isFirst = drafts.map(({ senderId, clientId }) => seen.size < seen.add(senderId + clientId).size);
         const unique = drafts.filter((_, index) => isFirst[index]).map(draft => ({ id: newId(), ...draft }));
@@ -121,10 +122,12 @@ export function createTextSender(services: Services): (draft: Draft) => Promise<
         // The next group goes to the database first, and is stored while this one is delivered.
         setImmediate(services.publish, notices);
         return isFirst.map(first => (first ? results.shift() : "twin"));
-    });
+    }
+    // A thread always takes the same lane, which keeps its order and means that lanes never wait for each other's locks.
+    const lanes = Array.from({ length: services.settings.DATABASE_URL ? LANES : 1 }, () => grouped(MAX_GROUP, storeGroup));
 
     return async function send(draft): Promise<Message | undefined> {
-        const result = await enqueue(draft);
+        const result = await lanes[parseInt(draft.negotiationId.slice(-2), 16) % lanes.length]!(draft);
         if (result instanceof Refusal) throw result;
         // Sent twice within one group: the second copy takes the next, as an ordinary repeat.
         return result === "twin" ? send(draft) : result;

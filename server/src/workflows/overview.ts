@@ -1,6 +1,7 @@
 import { MAX_PAGE_SIZE, ORDER_STATUSES } from "@unlisted/common";
 import { listWatches } from "../companies/quotes";
 import { listWaitingOn } from "../contracts/contract-queries";
+import { OneTrip } from "../database/one-trip";
 import type { Tally } from "../database/tables";
 import type { Handlers } from "../http/handlers";
 import { countUnread, listThreads } from "../negotiations/thread-queries";
@@ -9,7 +10,8 @@ import { listOrders } from "../orders/order-routes";
 const RECENT = { limit: 5 };
 
 export const overviewRoutes = {
-    async "GET /me/home"(reading) {
+    async "GET /me/home"({ sql, ...viewer }) {
+        const reading = { ...viewer, sql: new OneTrip(sql) };
         const [waiting, orders, negotiations, watches, unread] = await Promise.all([
             listWaitingOn(reading),
             listOrders(reading, RECENT),
