@@ -21,14 +21,25 @@ CREATE TABLE negotiations (
     initiator_unread int NOT NULL,
     owner_unread int NOT NULL,
     created_at timestamptz NOT NULL,
-    revision int NOT NULL
-);
+    revision int NOT NULL,
+    -- Indexed in place of the exact time and counts. They rarely change, so most messages rewrite no index of this table.
+    last_message_hour timestamptz NOT NULL,
+    may_have_unread boolean NOT NULL
+) WITH (fillfactor = 70);
+
+CREATE FUNCTION coarsen_negotiation() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.last_message_hour := date_bin('1 hour', NEW.last_message_at, 'epoch');
+    NEW.may_have_unread := NEW.may_have_unread IS TRUE OR NEW.initiator_unread + NEW.owner_unread > 0;
+    RETURN NEW;
+END $$;
+CREATE TRIGGER coarsen BEFORE INSERT OR UPDATE ON negotiations FOR EACH ROW EXECUTE FUNCTION coarsen_negotiation();
 CREATE UNIQUE INDEX one_open_thread ON negotiations (order_id, initiator_id) WHERE state = 'open';
 CREATE INDEX negotiations_by_order ON negotiations (order_id);
-CREATE INDEX negotiations_by_initiator ON negotiations (initiator_id, takes_text, last_message_at, id);
-CREATE INDEX negotiations_by_owner ON negotiations (owner_id, takes_text, last_message_at, id);
-CREATE INDEX negotiations_unread_by_initiator ON negotiations (initiator_id) WHERE initiator_unread > 0;
-CREATE INDEX negotiations_unread_by_owner ON negotiations (owner_id) WHERE owner_unread > 0;
+CREATE INDEX negotiations_by_initiator ON negotiations (initiator_id, takes_text, last_message_hour);
+CREATE INDEX negotiations_by_owner ON negotiations (owner_id, takes_text, last_message_hour);
+CREATE INDEX negotiations_unread_by_initiator ON negotiations (initiator_id) WHERE may_have_unread;
+CREATE INDEX negotiations_unread_by_owner ON negotiations (owner_id) WHERE may_have_unread;
 
 CREATE TABLE messages (
     id uuid PRIMARY KEY,

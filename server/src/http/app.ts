@@ -49,18 +49,10 @@ function answerProblem({ log }: Services): ErrorRequestHandler {
 export function createApp(services: Services, gatekeeper: Gatekeeper, handlers: Handlers): Express {
     const app = express().disable("etag").disable("x-powered-by");
     trustProxy(app, services.settings.TRUST_PROXY);
-    // The chart is WebAssembly, React Native for Web writes inline styles, and TLS ends at the proxy.
-    const directives = {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'"],
-        upgradeInsecureRequests: null,
-    };
-    app.use(
-        observe(services),
-        helmet({ contentSecurityPolicy: { directives } }),
-        express.json({ limit: "1mb", strict: false }),
-    );
+    // All that an answer which is not a page needs. The web app adds the rest.
+    const nothingRuns = helmet.contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } });
+    app.use(observe(services), nothingRuns, helmet.xContentTypeOptions(), helmet.strictTransportSecurity());
+    app.use(express.json({ limit: "1mb", strict: false }));
     app.use(createRouter(services, gatekeeper, handlers));
     app.get("/", (_request, response) => response.redirect("/app"));
     app.use("/app", createWebApp());

@@ -114,7 +114,7 @@ test.each([
     expect(JSON.parse(answer.text)).toMatchObject({ status });
     expect(answer.headers).toMatchObject({
         "content-type": expect.stringContaining("application/problem+json"),
-        "content-security-policy": expect.stringContaining("default-src 'self'"),
+        "content-security-policy": expect.stringContaining("default-src 'none'"),
         "x-request-id": expect.any(String),
     });
 });

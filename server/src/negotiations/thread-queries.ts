@@ -6,17 +6,18 @@ import { found } from "../http/problems";
 import { negotiationView, type NegotiationRow, type Thread } from "./thread-rows";
 
 type Viewer = Pick<Reading, "sql" | "caller">;
-type Joined = NegotiationRow & Omit<Thread, "row">;
+type Joined = NegotiationRow & Thread["order"] & Record<"lastMessage" | "earlierPending", Message | null>;
 
-const THREAD = `n.*,
-    (SELECT to_json(o) FROM (
-        SELECT side, price, remaining, min_lot, status, initials, (SELECT name FROM companies WHERE id = n.company_id) AS company_name
-        FROM orders WHERE id = n.order_id) o) AS "order",
-    (SELECT to_json(m) FROM messages m WHERE negotiation_id = n.id AND seq = n.last_seq) AS last_message,
-    (SELECT to_json(m) FROM messages m WHERE n.state = 'open' AND id = n.last_proposal_id AND proposal_status = 'pending') AS pending`;
+const threadsFrom = (source: string): string => `
+    SELECT n.*, o.*, (SELECT name FROM companies WHERE id = n.company_id) AS company_name,
+        (SELECT to_json(m) FROM messages m WHERE negotiation_id = n.id AND seq = n.last_seq) AS last_message,
+        (SELECT to_json(m) FROM messages m
+            WHERE n.state = 'open' AND negotiation_id = n.id AND proposal_status = 'pending' AND seq <> n.last_seq) AS earlier_pending
+    FROM ${source} n, LATERAL (SELECT side, price, remaining, min_lot, status, initials FROM orders WHERE id = n.order_id LIMIT 1) o`;
 
-function toThread({ order, lastMessage, pending, ...row }: Joined): Thread {
-    return { row, order, lastMessage, pending };
+function toThread(row: Joined): Thread {
+    const lastMessage = row.lastMessage!;
+    return { row, order: row, lastMessage, pending: lastMessage.proposalStatus === "pending" ? lastMessage : row.earlierPending };
 }
 
 export async function findOwnRow(
@@ -35,7 +36,7 @@ export async function findOwnRow(
 export async function findOwnThread({ sql, caller }: Viewer, id: string): Promise<Thread> {
     return toThread(
         found(
-            await sql.row<Joined>(`SELECT ${THREAD} FROM negotiations n WHERE id = $1 AND $2 IN (initiator_id, owner_id)`, [
+            await sql.row<Joined>(`${threadsFrom("negotiations")} WHERE id = $1 AND $2 IN (initiator_id, owner_id)`, [
                 id,
                 caller.id,
             ]),
@@ -56,25 +57,26 @@ export async function listThreads(
     const parts = ["initiator_id", "owner_id"].flatMap(seat => {
         const mine = `FROM negotiations n WHERE ${seat} = $1 AND takes_text = is_active AND last_message_at`;
         return [
-            `SELECT *, last_message_at AS sort_at ${mine} <= $3`,
-            ...(asOf ? [`SELECT *, ${timeThen} AS sort_at ${mine} > $3`] : []),
+            `SELECT *, last_message_at AS sort_at, last_message_hour AS sort_hour ${mine} <= $3`,
+            ...(asOf ? [`SELECT *, date_trunc('hour', sort_at) AS sort_hour FROM (
+                SELECT *, ${timeThen} AS sort_at ${mine} > $3 AND last_message_hour >= date_trunc('hour', $3::timestamptz)) moved`] : []),
         ];
     });
-    const page = await readPage<Joined & { sortAt: Instant }>(
+    const page = await readPage<Joined & Record<"sortHour" | "sortAt", Instant>>(
         sql,
         { cursor: place, limit },
         {
-            select: (rest, sorting) => `SELECT ${THREAD} FROM (
+            select: (rest, sorting) => threadsFrom(`(
             SELECT n.* FROM unnest($2::boolean[]) is_active,
-                LATERAL (${parts.map(part => `(SELECT * FROM (${part}) part WHERE true ${rest})`).join(" UNION ALL ")}) n ${sorting}) n`,
+                LATERAL (${parts.map(part => `(SELECT * FROM (${part}) part WHERE true ${rest})`).join(" UNION ALL ")}) n ${sorting})`),
             values: [caller.id, phase ? [phase === "active"] : [true, false], asOf ?? "infinity"],
             filters: { "order_id = ?": orderId },
-            order: { keys: { sort_at: "timestamptz", id: "uuid" }, direction: "DESC", of: row => [row.sortAt, row.id] },
+            order: { keys: { sort_hour: "timestamptz", sort_at: "timestamptz", id: "uuid" }, direction: "DESC", of: row => [row.sortHour, row.sortAt, row.id] },
         },
     );
     return {
         items: page.items.map(row =>
-            negotiationView({ row, order: row.order, lastMessage: row.lastMessage, pending: row.pending }, caller.id),
+            negotiationView(toThread(row), caller.id),
         ),
         next: page.next && writeCursor([asOf ?? page.items[0]!.sortAt, page.next]),
     };
@@ -82,7 +84,7 @@ export async function listThreads(
 
 export async function countUnread({ sql, caller }: Viewer): Promise<number> {
     const inSeat = (seat: string): string =>
-        `(SELECT coalesce(sum(${seat}_unread), 0) FROM negotiations WHERE ${seat}_id = $1 AND ${seat}_unread > 0)`;
+        `(SELECT coalesce(sum(${seat}_unread), 0) FROM negotiations WHERE ${seat}_id = $1 AND may_have_unread)`;
     return (await sql.one<{ count: number }>(`SELECT ${inSeat("initiator")} + ${inSeat("owner")} AS count`, [caller.id])).count;
 }
 

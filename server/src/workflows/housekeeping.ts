@@ -15,6 +15,8 @@ export async function keepHouse(services: Services): Promise<void> {
     for (const table of ["idempotency_keys", "refresh_tokens", "sessions", "throttles"])
         await prune(services, table, "expires_at", now);
     await prune(services, "push_outbox", "created_at", shiftInstant(now, -2 * DAY_MS));
+    await services.database.rows(`UPDATE negotiations SET may_have_unread = false WHERE id = ANY(ARRAY(
+        SELECT id FROM negotiations WHERE may_have_unread AND initiator_unread + owner_unread = 0 FOR NO KEY UPDATE SKIP LOCKED))`);
     // The embedded engine has no background workers to do these.
     if (!services.settings.DATABASE_URL)
         for (const chore of ["VACUUM ANALYZE", "CHECKPOINT"]) await services.database.rows(chore);
