@@ -33,7 +33,7 @@ jest.mock("expo-notifications", () => ({
     addNotificationResponseReceivedListener: jest.fn(),
     unregisterForNotificationsAsync: jest.fn(),
     dismissAllNotificationsAsync: jest.fn(),
-    getPermissionsAsync: async () => ({ status: "undetermined" }),
+    getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
     requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
     getExpoPushTokenAsync: jest.fn(async () => ({ data: "ExponentPushToken[phone]" })),
 }));

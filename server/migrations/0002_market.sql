@@ -48,6 +48,8 @@ CREATE TABLE holdings (
     CONSTRAINT reserved_within_quantity CHECK (reserved BETWEEN 0 AND quantity)
 );
 
+CREATE INDEX holdings_newest ON holdings (user_id, created_at, company_id);
+
 CREATE TABLE orders (
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users,

@@ -143,6 +143,7 @@ CREATE TABLE disbursements (
 );
 CREATE UNIQUE INDEX one_payout ON disbursements (contract_id) WHERE kind = 'payout';
 CREATE INDEX disbursements_by_contract ON disbursements (contract_id);
+CREATE INDEX disbursements_newest ON disbursements (created_at, id);
 CREATE INDEX disbursements_by_state ON disbursements (state, created_at, id);
 
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON agreements EXECUTE FUNCTION refuse_rewrite();

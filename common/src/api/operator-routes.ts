@@ -35,7 +35,12 @@ export const operatorRoutes = {
     },
     "POST /admin/companies/:id/suspend": { summary: "Suspend a company and its orders", access, answer: Company },
     "POST /admin/companies/:id/resume": { summary: "Resume a company", access, answer: Company },
-    "GET /admin/companies/:id/orders": { summary: "A company's live orders", access, query: pageQuery, answer: pageOf(Order) },
+    "GET /admin/companies/:id/orders": {
+        summary: "A company's live orders, as in its book",
+        access,
+        query: pageQuery,
+        answer: pageOf(Order),
+    },
     "POST /admin/orders/:id/suspend": { summary: "Suspend one order", access, answer: Order },
     "POST /admin/orders/:id/resume": { summary: "Lift an order's own suspension", access, answer: Order },
 

@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function ListRow({ title, detail, before, href, card, urgent, children }: PropsWithChildren<Props>): ReactNode {
-    const open = href ? () => router.push(href) : undefined;
+    const open = href ? () => router.navigate(href) : undefined;
     const content = (
         <Row>
             {before}

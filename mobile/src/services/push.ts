@@ -6,6 +6,9 @@ import { onSignOut } from "./session";
 
 export type PushState = "on" | "denied" | "unavailable";
 
+/** Each happens once per launch and sign-in. */
+let done: { asking?: true; registering?: true } = {};
+
 function follow(response: Notifications.NotificationResponse | null): void {
     if (!response) return;
     headFor(String(response.notification.request.content.data?.path));
@@ -18,6 +21,7 @@ export function listenForPushes(): void {
     follow(Notifications.getLastNotificationResponse());
     Notifications.addNotificationResponseReceivedListener(follow);
     onSignOut(() => {
+        done = {};
         // Stops pushes even if the server cannot be told of the sign-out yet.
         void Promise.allSettled([
             Notifications.unregisterForNotificationsAsync(),
@@ -34,8 +38,12 @@ export async function registerForPushes(): Promise<PushState> {
             importance: Notifications.AndroidImportance.HIGH,
         });
     const before = await Notifications.getPermissionsAsync();
-    const { granted } = before.status === "undetermined" ? await Notifications.requestPermissionsAsync() : before;
+    // Android reports "denied" even before the first prompt, so only canAskAgain tells.
+    const shouldAsk = !before.granted && before.canAskAgain && !done.asking;
+    done.asking = true;
+    const { granted } = shouldAsk ? await Notifications.requestPermissionsAsync() : before;
     if (!granted) return "denied";
-    await call("PUT /me/push-token", { token: (await Notifications.getExpoPushTokenAsync()).data });
+    if (!done.registering) await call("PUT /me/push-token", { token: (await Notifications.getExpoPushTokenAsync()).data });
+    done.registering = true;
     return "on";
 }

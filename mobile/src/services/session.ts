@@ -13,6 +13,7 @@ function restore(): Session {
     if (user && tokens) return { user: JSON.parse(user) as User, tokens: JSON.parse(tokens) as Tokens };
     // The iOS keychain outlives a reinstall.
     vault.set("tokens", "");
+    cacheShelf.clearAll();
     return {};
 }
 

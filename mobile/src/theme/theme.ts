@@ -1,6 +1,7 @@
 import { usePreferences } from "@/services/preferences";
 import { StyleSheet, useColorScheme, type ViewStyle } from "react-native";
 import { PALETTES, type Palette } from "./palettes";
+import { SYSTEM_PALETTES } from "./system-palettes";
 
 export const GAP = 10;
 export const TOUCH = 44;
@@ -9,7 +10,7 @@ export const TAB_BAR_HEIGHT = 60;
 export function usePalette(): Palette {
     const chosen = usePreferences(preferences => preferences.theme);
     const system = useColorScheme() === "light" ? "light" : "dark";
-    return PALETTES[chosen === "system" ? system : chosen];
+    return chosen === "system" ? SYSTEM_PALETTES[system] : PALETTES[chosen];
 }
 
 /** Turns styles written as a function of the palette into a hook. Each palette's sheet is made once. */

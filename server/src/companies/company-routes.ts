@@ -27,7 +27,12 @@ export const companyRoutes = {
 
     async "GET /sectors"({ sql }) {
         const rows = await sql.rows<{ sector: string }>(
-            "SELECT min(sector) AS sector FROM companies GROUP BY folded_sector ORDER BY 1",
+            // One index probe for each sector, however many companies there are.
+            `WITH RECURSIVE found AS (
+                SELECT '' AS folded_sector, NULL AS sector
+                UNION ALL SELECT next.* FROM found, LATERAL (
+                    SELECT folded_sector, sector FROM companies WHERE folded_sector > found.folded_sector ORDER BY 1 LIMIT 1) next)
+             SELECT sector FROM found OFFSET 1`,
         );
         return { items: rows.map(row => row.sector), next: null };
     },

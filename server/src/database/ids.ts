@@ -8,7 +8,8 @@ let [millisecond, count] = [0, 0];
  * Built on randomUUID's pooled entropy, because the uuid package asks the system for each id's.
  */
 export function newId(): string {
-    if (Date.now() > millisecond || ++count === PER_MILLISECOND) [millisecond, count] = [Math.max(Date.now(), millisecond + 1), 0];
+    if (Date.now() > millisecond || ++count === PER_MILLISECOND)
+        [millisecond, count] = [Math.max(Date.now(), millisecond + 1), 0];
     const time = millisecond.toString(16).padStart(12, "0");
     return `${time.slice(0, 8)}-${time.slice(8)}-${(0x7000 + count).toString(16)}${randomUUID().slice(18)}`;
 }

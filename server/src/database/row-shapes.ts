@@ -24,7 +24,8 @@ const holdsInstants = remembering(column => /(^|_)at$|^deadline$/.test(column));
 
 /** Gives rows that arrive nested in JSON the same shape as plain ones. */
 function reshape(value: unknown, column = ""): unknown {
-    if (typeof value === "string") return holdsInstants(column) && value.endsWith("+00:00") ? readInstant(value.slice(0, -3)) : value;
+    if (typeof value === "string")
+        return holdsInstants(column) && value.endsWith("+00:00") ? readInstant(value.slice(0, -3)) : value;
     if (typeof value !== "object" || value === null) return value;
     if (Array.isArray(value)) return value.map(item => reshape(item));
     const row: Record<string, unknown> = {};

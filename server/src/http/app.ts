@@ -50,7 +50,10 @@ export function createApp(services: Services, gatekeeper: Gatekeeper, handlers: 
     const app = express().disable("etag").disable("x-powered-by");
     trustProxy(app, services.settings.TRUST_PROXY);
     // All that an answer which is not a page needs. The web app adds the rest.
-    const nothingRuns = helmet.contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } });
+    const nothingRuns = helmet.contentSecurityPolicy({
+        useDefaults: false,
+        directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    });
     app.use(observe(services), nothingRuns, helmet.xContentTypeOptions(), helmet.strictTransportSecurity());
     app.use(express.json({ limit: "1mb", strict: false }));
     app.use(createRouter(services, gatekeeper, handlers));

@@ -6,7 +6,12 @@ import { WEB_APP_DIR } from "../paths";
 const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}\./;
 
 // The chart is WebAssembly, React Native for Web writes inline styles, and TLS ends at the proxy.
-const POLICY = { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], styleSrc: ["'self'", "'unsafe-inline'"], fontSrc: ["'self'"], upgradeInsecureRequests: null };
+const POLICY = {
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    fontSrc: ["'self'"],
+    upgradeInsecureRequests: null,
+};
 
 export function createWebApp(): Router {
     const files = expressStaticGzip(WEB_APP_DIR, {

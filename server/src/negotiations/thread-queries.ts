@@ -17,7 +17,12 @@ const threadsFrom = (source: string): string => `
 
 function toThread(row: Joined): Thread {
     const lastMessage = row.lastMessage!;
-    return { row, order: row, lastMessage, pending: lastMessage.proposalStatus === "pending" ? lastMessage : row.earlierPending };
+    return {
+        row,
+        order: row,
+        lastMessage,
+        pending: lastMessage.proposalStatus === "pending" ? lastMessage : row.earlierPending,
+    };
 }
 
 export async function findOwnRow(
@@ -58,26 +63,33 @@ export async function listThreads(
         const mine = `FROM negotiations n WHERE ${seat} = $1 AND takes_text = is_active AND last_message_at`;
         return [
             `SELECT *, last_message_at AS sort_at, last_message_hour AS sort_hour ${mine} <= $3`,
-            ...(asOf ? [`SELECT *, date_trunc('hour', sort_at) AS sort_hour FROM (
-                SELECT *, ${timeThen} AS sort_at ${mine} > $3 AND last_message_hour >= date_trunc('hour', $3::timestamptz)) moved`] : []),
+            ...(asOf
+                ? [
+                      `SELECT *, date_trunc('hour', sort_at) AS sort_hour FROM (
+                SELECT *, ${timeThen} AS sort_at ${mine} > $3 AND last_message_hour >= date_trunc('hour', $3::timestamptz)) moved`,
+                  ]
+                : []),
         ];
     });
     const page = await readPage<Joined & Record<"sortHour" | "sortAt", Instant>>(
         sql,
         { cursor: place, limit },
         {
-            select: (rest, sorting) => threadsFrom(`(
+            select: (rest, sorting) =>
+                threadsFrom(`(
             SELECT n.* FROM unnest($2::boolean[]) is_active,
                 LATERAL (${parts.map(part => `(SELECT * FROM (${part}) part WHERE true ${rest})`).join(" UNION ALL ")}) n ${sorting})`),
             values: [caller.id, phase ? [phase === "active"] : [true, false], asOf ?? "infinity"],
             filters: { "order_id = ?": orderId },
-            order: { keys: { sort_hour: "timestamptz", sort_at: "timestamptz", id: "uuid" }, direction: "DESC", of: row => [row.sortHour, row.sortAt, row.id] },
+            order: {
+                keys: { sort_hour: "timestamptz", sort_at: "timestamptz", id: "uuid" },
+                direction: "DESC",
+                of: row => [row.sortHour, row.sortAt, row.id],
+            },
         },
     );
     return {
-        items: page.items.map(row =>
-            negotiationView(toThread(row), caller.id),
-        ),
+        items: page.items.map(row => negotiationView(toThread(row), caller.id)),
         next: page.next && writeCursor([asOf ?? page.items[0]!.sortAt, page.next]),
     };
 }

@@ -4,22 +4,8 @@ import { useMarket } from "../../../testing/use-market";
 
 // The SDK reads its address when it is imported, so the stand-in starts first.
 const expo = await vi.hoisted(async () => {
-    const { default: express } = await import("express");
-    const expo = { pushes: [], refused: 0, isDown: false };
-    const dead = { status: "error", message: "gone", details: { error: "DeviceNotRegistered" } };
-    const app = express().use(express.json());
-    app.post("/--/api/v2/push/send", ({ body }, response) => {
-        if (expo.isDown) return response.status(503).json({ errors: [{ code: "DOWN", message: `refusal ${++expo.refused}` }] });
-        expo.pushes.push(...body);
-        response.json({ data: body.map(({ to }) => (to.includes("dead-ticket") ? dead : { status: "ok", id: to })) });
-    });
-    app.post("/--/api/v2/push/getReceipts", ({ body }, response) =>
-        response.json({
-            data: Object.fromEntries(body.ids.map(id => [id, id.includes("dead-receipt") ? dead : { status: "ok" }])),
-        }),
-    );
-    await new Promise(listening => (expo.server = app.listen(0, "127.0.0.1", listening)));
-    process.env.EXPO_BASE_URL = `http://127.0.0.1:${expo.server.address().port}`;
+    const expo = await (await import("../../../testing/push-stand-in")).startPushStandIn();
+    process.env.EXPO_BASE_URL = expo.url;
     return expo;
 });
 afterAll(() => void expo.server.close());

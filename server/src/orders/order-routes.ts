@@ -1,6 +1,6 @@
 import type { BookRow, Instant, Order, OrderEvent, Page, RouteValues } from "@unlisted/common";
 import { ofKnownCompany } from "../companies/quotes";
-import { byRevision, byTime, mapPage, readPage } from "../database/paging";
+import { byRevision, byTime, mapPage, readPage, type Ordering } from "../database/paging";
 import type { Handlers, Reading } from "../http/handlers";
 import { found } from "../http/problems";
 import { placeOrder } from "./place-order";
@@ -10,6 +10,13 @@ const LIVE = "status IN ('open', 'negotiating', 'suspended')";
 const PHASES = { active: LIVE, ended: `NOT ${LIVE}` };
 const BOOK_HALVES = { sell: "book_rank(side, price) < 0", buy: "book_rank(side, price) > 0" };
 const newestFirst = byTime<Order>("created_at", "createdAt");
+
+type Ranked = { id: string; rank: number; createdAt: Instant };
+const asInBook: Ordering<Ranked> = {
+    keys: { "book_rank(side, price)": "bigint", created_at: "timestamptz", id: "uuid" },
+    direction: "ASC",
+    of: row => [row.rank, row.createdAt, row.id],
+};
 
 export function listOrders({ sql, caller }: Reading, { phase, ...request }: RouteValues<"GET /orders">): Promise<Page<Order>> {
     return readPage(sql, request, {
@@ -35,15 +42,11 @@ export const orderRoutes = {
     },
 
     async "GET /companies/:id/book"({ sql, caller }, { id, side, ...request }) {
-        const page = await readPage<BookRow & { rank: number; createdAt: Instant }>(sql, request, {
+        const page = await readPage<BookRow & Ranked>(sql, request, {
             select: `SELECT id, side, price, remaining, min_lot, note, status, initials, user_id = $2 AS is_mine, book_rank(side, price) AS rank, created_at
                 FROM orders WHERE company_id = $1 AND ${LIVE} AND ${side ? BOOK_HALVES[side] : "true"}`,
             values: [id, caller.id],
-            order: {
-                keys: { "book_rank(side, price)": "bigint", created_at: "timestamptz", id: "uuid" },
-                direction: "ASC",
-                of: row => [row.rank, row.createdAt, row.id],
-            },
+            order: asInBook,
         });
         return ofKnownCompany(
             sql,
@@ -53,5 +56,9 @@ export const orderRoutes = {
     },
 
     "GET /admin/companies/:id/orders": ({ sql }, { id, ...request }) =>
-        readPage(sql, request, { select: `${ORDERS} WHERE company_id = $1 AND ${LIVE}`, values: [id], order: newestFirst }),
+        readPage<Order & Ranked>(sql, request, {
+            select: `SELECT *, book_rank(side, price) AS rank FROM (${ORDERS}) o WHERE company_id = $1 AND ${LIVE}`,
+            values: [id],
+            order: asInBook,
+        }),
 } satisfies Partial<Handlers>;

@@ -1,13 +1,17 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { Person } from "../../../testing/person";
-import { newDatabase, startCluster } from "../../../testing/postgres-cluster";
+import { newDatabase, query, startCluster } from "../../../testing/postgres-cluster";
 import { killAll, startPlatform } from "../../../testing/processes";
 
-let cluster, servers, market;
+import { startPushStandIn } from "../../../testing/push-stand-in";
+
+let cluster, expo, settings, servers, market;
 
 beforeAll(async () => {
-    cluster = await startCluster();
-    ({ servers, market } = await startPlatform(await newDatabase(cluster.url), 3));
+    [cluster, expo] = [await startCluster(), await startPushStandIn()];
+    settings = { ...(await newDatabase(cluster.url)), EXPO_BASE_URL: expo.url };
+    ({ servers, market } = await startPlatform(settings, 3));
+    return () => void expo.server.close();
 });
 afterAll(() => cluster.remove().finally(killAll));
 
@@ -19,6 +23,18 @@ test("events larger than one notification, and a sign-out, reach sockets on othe
     expect(await buyers.event("contract.updated")).toEqual(await buyer.contract({ id }));
     await buyer.send("POST /auth/sign-out", buyer.tokens);
     expect(await buyers.closed).toBe(4401);
+});
+
+test("three sweepers expire each order once, and three couriers push it once", async () => {
+    const { seller, company } = await market.trade("company");
+    await seller.call("PUT /me/push-token", { token: "ExponentPushToken[seller]" });
+    const orders = await Promise.all(
+        Array.from({ length: 40 }, () => seller.call("POST /orders", market.terms(company, { quantity: 1 }))),
+    );
+    await query(settings.DATABASE_URL, "UPDATE orders SET expires_at = '2020-01-01' WHERE user_id = $1", [seller.id]);
+    await expect.poll(() => seller.list("GET /orders")).toMatchObject(Array(40).fill({ status: "expired", version: 2 }));
+    await expect.poll(() => query(settings.DATABASE_URL, "SELECT FROM push_outbox WHERE ticket IS NULL")).toEqual([]);
+    expect(expo.pushes.map(push => push.data.path).sort()).toEqual(orders.map(({ id }) => `/orders/${id}`).sort());
 });
 
 test("failed sign-ins are counted across processes", async () => {

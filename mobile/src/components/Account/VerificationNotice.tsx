@@ -20,7 +20,7 @@ export function VerificationNotice(): ReactNode {
                 title={words.verification[verification]}
                 detail={rejectionReason ?? (legalName ? words.beingChecked : words.needsDetails)}
             />
-            {isMyTurn && <Button primary label={words.enterDetails} onPress={() => router.push("/verify")} />}
+            {isMyTurn && <Button primary label={words.enterDetails} onPress={() => router.navigate("/verify")} />}
         </Card>
     );
 }

@@ -53,7 +53,7 @@ export function CompanyView({ company }: { company: Company }): ReactNode {
                     writes
                     label={words.placeOrder}
                     disabled={isSuspended}
-                    onPress={() => ifVerified(() => router.push(`/companies/${id}/order`))}
+                    onPress={() => ifVerified(() => router.navigate(`/companies/${id}/order`))}
                 />
             </Band>
         </>

@@ -60,7 +60,7 @@ export function ContractView({ contract }: { contract: Contract }): ReactNode {
                         label={general.tabs.talk}
                         onPress={() => router.navigate(`/talk/${negotiationId}`, { dangerouslySingular: true })}
                     />
-                    <Button grow label={words.agreement} onPress={() => router.push(`/contracts/${id}/agreement`)} />
+                    <Button grow label={words.agreement} onPress={() => router.navigate(`/contracts/${id}/agreement`)} />
                     <Button grow writes label={words.problem} onPress={() => present(<ReportDialog id={negotiationId} />)} />
                 </Buttons>
             </Band>

@@ -36,7 +36,7 @@ export function NextStep({ contract, party }: PartyView): ReactNode {
                     primary
                     writes
                     label={words.confirm}
-                    onPress={() => router.push(`/contracts/${contract.id}/agreement`)}
+                    onPress={() => router.navigate(`/contracts/${contract.id}/agreement`)}
                 />
             )}
             {reportableStep(contract.state)?.party === party && <TransferInstruction contract={contract} party={party} />}

@@ -17,7 +17,7 @@ export function CompanyRow({ company, href }: { company: Company; href: string }
     const isSuspended = company.status === "suspended";
     const tone = isSuspended ? "muted" : "text";
     return (
-        <Card style={styles.card} onPress={() => router.push(href)}>
+        <Card style={styles.card} onPress={() => router.navigate(href)}>
             <Row>
                 <Type fill tone={tone}>
                     {company.name} <Type size="caption">{company.sector}</Type>

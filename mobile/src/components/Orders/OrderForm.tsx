@@ -24,6 +24,7 @@ import { Button } from "../Button";
 import { Field } from "../Form/Field";
 import { QuickPicks } from "../Form/QuickPicks";
 import { Stepper } from "../Form/Stepper";
+import { usePriceField } from "../Form/use-price-field";
 import { optional, useTypedForm } from "../Form/use-typed-form";
 import { Note } from "../Note";
 import { Scroll } from "../Scroll";
@@ -31,7 +32,6 @@ import { Segments } from "../Segments";
 import { Sum } from "../Sum";
 
 const EXPIRY_PICKS = [1, 7, 30, 90];
-const filledIn = (value: number | null | undefined): string => (value ? formatCount(value) : "");
 
 export function OrderForm({
     company,
@@ -51,21 +51,15 @@ export function OrderForm({
     const sellable = side === "sell" && available !== undefined ? words.available(available) : undefined;
     const form = useTypedForm(
         {
-            price: {
-                label: general.price,
-                hint: general.stepsOf(tickSize),
-                read: fields.price,
-                kind: "number",
-                initial: filledIn(current?.price ?? company.lastPrice),
-            },
+            price: usePriceField(tickSize, current?.price ?? company.lastPrice),
             quantity: {
                 label: general.quantity,
                 hint: sellable,
                 read: fields.quantity,
                 kind: "number",
-                initial: filledIn(current?.quantity),
+                initial: current && formatCount(current.quantity),
             },
-            minLot: { label: words.minLot, read: fields.quantity, kind: "number", initial: filledIn(current?.minLot ?? 1) },
+            minLot: { label: words.minLot, read: fields.quantity, kind: "number", initial: formatCount(current?.minLot ?? 1) },
             expiresAt: {
                 label: words.expiry,
                 hint: words.expiryHint,

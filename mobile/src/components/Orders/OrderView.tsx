@@ -74,7 +74,7 @@ export function OrderView({ order }: { order: Order }): ReactNode {
                             primary
                             label={words.modify}
                             disabled={status === "suspended"}
-                            onPress={() => router.push(`/orders/${id}/modify`)}
+                            onPress={() => router.navigate(`/orders/${id}/modify`)}
                         />
                     </Buttons>
                 </Band>

@@ -23,6 +23,7 @@ import { Button } from "../Button";
 import { Change } from "../Change";
 import { Fact } from "../Fact";
 import { Stepper } from "../Form/Stepper";
+import { usePriceField } from "../Form/use-price-field";
 import { useTypedForm } from "../Form/use-typed-form";
 import { Note } from "../Note";
 import { Rule } from "../Rule";
@@ -57,13 +58,7 @@ export function ProposalForm({
     const most = Math.max(least, Math.min(order.remaining, sellable ?? Infinity));
     const form = useTypedForm(
         {
-            price: {
-                label: general.price,
-                hint: general.stepsOf(tickSize),
-                read: fields.price,
-                kind: "number",
-                initial: formatCount(start?.price ?? order.price),
-            },
+            price: usePriceField(tickSize, start?.price ?? order.price),
             quantity: {
                 label: general.quantity,
                 hint: words.range(least, most),
@@ -77,18 +72,25 @@ export function ProposalForm({
     const typed = useWatch({ control: form.control });
     const price = parseWholeNumber(typed.price ?? "");
     const [queriedPrice, setQueriedPrice] = useState(0);
+    const [isPausing, setPausing] = useState(false);
     const { write, isBusy } = useWrite();
 
+    const query = (surprising: number): void => {
+        setQueriedPrice(surprising);
+        // The second half of a double tap must not answer the question.
+        setPausing(true);
+        setTimeout(() => setPausing(false), 700);
+    };
     const send = (terms: Terms): void => {
         const onRefused = form.showRefusal;
-        if (isSurprisingPrice(terms.price, order.price) && terms.price !== queriedPrice) setQueriedPrice(terms.price);
+        if (isSurprisingPrice(terms.price, order.price) && terms.price !== queriedPrice) query(terms.price);
         else if ("threadId" in to)
             write("POST /negotiations/:id/proposals", { id: to.threadId, ...terms }, { onRefused, onDone: dismiss });
         else
             write(
                 "POST /orders/:id/negotiations",
                 { id: to.orderId, ...terms },
-                { onRefused, onDone: thread => router.push(`/talk/${thread.id}`) },
+                { onRefused, onDone: thread => router.navigate(`/talk/${thread.id}`) },
             );
     };
 
@@ -119,7 +121,7 @@ export function ProposalForm({
                 primary
                 writes
                 label={isQueried ? words.sendAnyway : isCounter ? words.sendCounter : words.sendProposal}
-                disabled={isBusy}
+                disabled={isBusy || isPausing}
                 onPress={() => form.submit(send)}
             />
         </>

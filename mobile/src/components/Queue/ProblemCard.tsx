@@ -38,10 +38,10 @@ export function ProblemCard({ report }: { report: Report }): ReactNode {
                     grow
                     writes
                     label={words.readThread}
-                    onPress={() => router.push(`/operator/threads/${report.negotiationId}`)}
+                    onPress={() => router.navigate(`/operator/threads/${report.negotiationId}`)}
                 />
                 {contractId && (
-                    <Button grow label={contract} onPress={() => router.push(`/operator/contracts/${contractId}`)} />
+                    <Button grow label={contract} onPress={() => router.navigate(`/operator/contracts/${contractId}`)} />
                 )}
                 <Button grow writes primary label={words.resolve} onPress={() => present(resolving)} />
             </Buttons>

@@ -19,7 +19,7 @@ interface Props {
 /** The head of a card in the queue, which opens its contract. */
 export function QueueLink({ contractId, paymentRef, chip, about, amount }: Props): ReactNode {
     return (
-        <Tappable style={styles.link} onPress={() => router.push(`/operator/contracts/${contractId}`)}>
+        <Tappable style={styles.link} onPress={() => router.navigate(`/operator/contracts/${contractId}`)}>
             <Row spread>
                 <Type size="strong" style={styles.reference}>
                     {paymentRef}

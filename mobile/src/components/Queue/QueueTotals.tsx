@@ -16,7 +16,7 @@ export function QueueTotals({ summary: { totals, holidaysMissingFor } }: { summa
         <>
             {holidaysMissingFor && <Note tone="turn" text={words.holidaysMissing(holidaysMissingFor)} />}
             <Type size="caption" centred>{`${part("received")} = ${part("held")} + ${part("due")} + ${part("sent")}`}</Type>
-            <Button icon="file-import" label={statement.title} onPress={() => router.push("/operator/statement")} />
+            <Button icon="file-import" label={statement.title} onPress={() => router.navigate("/operator/statement")} />
         </>
     );
 }

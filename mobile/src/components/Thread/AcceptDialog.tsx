@@ -32,7 +32,7 @@ export function AcceptDialog({ thread, proposal }: { thread: Negotiation; propos
             explanation={words.acceptExplanation}
             blocked={isOnOffer ? undefined : words.termsGone}
             action={words.acceptAction}
-            onDone={contract => router.push(`/contracts/${contract.id}`)}
+            onDone={contract => router.navigate(`/contracts/${contract.id}`)}
         >
             <Sum label={words.youMove[thread.mySide]} won={price * quantity} />
         </WriteDialog>

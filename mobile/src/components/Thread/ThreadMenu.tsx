@@ -33,7 +33,11 @@ export function ThreadMenu({ thread }: { thread: Negotiation }): ReactNode {
     );
     return (
         <Dialog title={words.more}>
-            <Button icon="building" label={thread.companyName} onPress={() => router.push(`/companies/${thread.companyId}`)} />
+            <Button
+                icon="building"
+                label={thread.companyName}
+                onPress={() => router.navigate(`/companies/${thread.companyId}`)}
+            />
             <Button icon="list" label={words.allProposals} onPress={() => present(<ProposalHistory thread={thread} />)} />
             <Button
                 writes

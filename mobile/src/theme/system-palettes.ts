@@ -1,0 +1,1 @@
+export { PALETTES as SYSTEM_PALETTES } from "./palettes";
