@@ -1,16 +1,15 @@
 import { routes } from "@unlisted/common/api";
+import { randomBytes } from "node:crypto";
 import { ApiCaller, Refused } from "../server/src/sample/api-caller";
 import { Device } from "./device";
 
 export const PASSWORD = "correct horse battery";
 
-let people = 0;
-
 /** A caller with an address of its own, whose every answer is checked against the published schema. */
 export class Person extends ApiCaller {
-    address = `10.${++people >> 16}.${(people >> 8) & 255}.${people & 255}`;
+    address = `10.${randomBytes(3).join(".")}`;
 
-    constructor(market, email = `person${people}-${process.pid}@example.com`) {
+    constructor(market, email = `person-${randomBytes(6).toString("hex")}@example.com`) {
         super(market.url);
         Object.assign(this, { market, email });
     }

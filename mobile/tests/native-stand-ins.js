@@ -11,6 +11,7 @@ jest.mock("react-native-nitro-modules", () => ({}));
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
 jest.mock("@shopify/react-native-skia", () => ({ Canvas: "Canvas", Points: "Points", Circle: "Circle" }));
+jest.mock("react-native-material-you-colors", () => ({ isSupported: false }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
