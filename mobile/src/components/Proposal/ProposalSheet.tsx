@@ -5,8 +5,8 @@ import { cardSurface, themed, TOUCH } from "@/theme/theme";
 import { generalWords } from "@/words/general";
 import { talkWords } from "@/words/talk";
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../IconButton";
 import { Loaded } from "../Loaded";
@@ -14,18 +14,10 @@ import { Row } from "../Row";
 import { Type } from "../Type";
 import { ProposalForm, type ProposalSetting } from "./ProposalForm";
 
-const HANDLE_HEIGHT = 16;
 const useStyles = themed(palette => ({
     stage: { flex: 1, width: "100%", maxWidth: 480, alignSelf: "center" },
     sheet: { ...cardSurface(palette), backgroundColor: palette.panel },
-    handle: {
-        width: 40,
-        height: 4,
-        marginTop: HANDLE_HEIGHT - 4,
-        borderRadius: 2,
-        alignSelf: "center",
-        backgroundColor: palette.outline,
-    },
+    handle: { width: 40, height: 4, marginTop: 12, borderRadius: 2, alignSelf: "center", backgroundColor: palette.outline },
     content: { paddingHorizontal: 16, gap: 6 },
     heading: { paddingLeft: TOUCH },
 }));
@@ -35,9 +27,6 @@ export function ProposalSheet({ companyId, ...setting }: ProposalSetting & { com
     const general = useWords(generalWords);
     const words = useWords(talkWords);
     const { top, bottom } = useSafeAreaInsets();
-    const window = useWindowDimensions();
-    // Measured here, because in a browser the sheet's own sizing races with its first layout.
-    const [height, setHeight] = useState(400);
     const company = useRead("GET /companies/:id", { id: companyId });
     const available = useAvailableShares(companyId);
     // A sell order has reserved its shares already; whoever answers a buy order has not.
@@ -48,8 +37,8 @@ export function ProposalSheet({ companyId, ...setting }: ProposalSetting & { com
                 accessible={false}
                 accessibilityRole="none"
                 accessibilityLabel={null}
-                enableDynamicSizing={false}
-                snapPoints={[Math.min(height + HANDLE_HEIGHT, window.height - top)]}
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
                 enablePanDownToClose
                 onClose={dismiss}
                 topInset={top}
@@ -57,21 +46,19 @@ export function ProposalSheet({ companyId, ...setting }: ProposalSetting & { com
                 backgroundComponent={({ style }) => <View style={[style, styles.sheet]} />}
                 handleComponent={() => <View style={styles.handle} />}
             >
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                    <View
-                        style={[styles.content, { paddingBottom: bottom + 16 }]}
-                        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-                    >
-                        <Row style={styles.heading}>
-                            <Type size="figure" role="heading" centred fill>
-                                {setting.isCounter ? words.counter : words.propose}
-                            </Type>
-                            <IconButton icon="xmark" label={general.close} onPress={dismiss} />
-                        </Row>
-                        <Loaded from={company}>
-                            {loaded => <ProposalForm {...setting} company={loaded} sellable={sellable} />}
-                        </Loaded>
-                    </View>
+                <BottomSheetScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[styles.content, { paddingBottom: bottom + 16 }]}
+                >
+                    <Row style={styles.heading}>
+                        <Type size="figure" role="heading" centred fill>
+                            {setting.isCounter ? words.counter : words.propose}
+                        </Type>
+                        <IconButton icon="xmark" label={general.close} onPress={dismiss} />
+                    </Row>
+                    <Loaded from={company}>
+                        {loaded => <ProposalForm {...setting} company={loaded} sellable={sellable} />}
+                    </Loaded>
                 </BottomSheetScrollView>
             </BottomSheet>
         </View>
