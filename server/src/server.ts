@@ -1,10 +1,11 @@
 import { HOUR_MS, toInstant } from "@unlisted/common";
 import { once } from "node:events";
-import { createServer, type Server } from "node:http";
+import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { Logger } from "pino";
 import { Gatekeeper } from "./accounts/gatekeeper";
-import { createApp } from "./http/app";
+import { createApp, routeApp } from "./http/app";
+import { createHttpServer } from "./http/http-server";
 import { createRateLimits } from "./http/rate-limits";
 import { Jobs } from "./jobs";
 import { createLog } from "./log";
@@ -60,6 +61,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     if (!settings.SETTLEMENT_ACCOUNT)
         throw new SetupError("SETTLEMENT_ACCOUNT is required: the bank, number and holder that buyers pay");
     const { clock = Date.now, log = createLog(settings.LOG_LEVEL), sweepPauseMs = 1000 } = options;
+    const app = createApp(settings);
     const services: Services = {
         ...(await openStore(settings, log)),
         settings,
@@ -76,8 +78,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     const relay = settings.DATABASE_URL ? new Relay(settings.DATABASE_URL, log, notice => hub.hear(notice)) : undefined;
     const gatekeeper = new Gatekeeper(services);
     const jobs = new Jobs(services);
-    // Longer than a proxy's usual idle time, so that the proxy is the side that closes.
-    const server = createServer({ keepAliveTimeout: 75_000 });
+    const server = createHttpServer(routeApp(app, services, gatekeeper, handlers));
     const metricsServer = settings.METRICS_PORT ? services.metrics.createServer() : undefined;
     const sockets = serveSockets(server, services, gatekeeper, hub);
 
@@ -89,7 +90,6 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     }
 
     try {
-        server.on("request", createApp(services, gatekeeper, handlers));
         await relay?.connect();
         await sweep(services);
         if (metricsServer) await listen(metricsServer, settings.METRICS_HOST, settings.METRICS_PORT!, "METRICS_PORT");

@@ -31,9 +31,9 @@ export async function listOwnContracts(
     { phase, ...request }: RouteValues<"GET /contracts">,
 ): Promise<Page<Contract>> {
     const page = await readPage<ContractRow>(sql, request, {
-        select: rest => `SELECT c.* FROM unnest($2::text[]) wanted, LATERAL (
-            (SELECT * FROM contracts WHERE buyer_id = $1 AND state = wanted ${rest})
-            UNION ALL (SELECT * FROM contracts WHERE seller_id = $1 AND state = wanted ${rest})) c`,
+        select: ({ conditions, sorting }) => `SELECT c.* FROM unnest($2::text[]) wanted, LATERAL (
+            (SELECT * FROM contracts WHERE buyer_id = $1 AND state = wanted ${conditions} ${sorting})
+            UNION ALL (SELECT * FROM contracts WHERE seller_id = $1 AND state = wanted ${conditions} ${sorting})) c`,
         values: [caller.id, phase ? PHASES[phase] : CONTRACT_STATES],
         order: byTime("created_at", "createdAt"),
     });
@@ -56,8 +56,8 @@ export async function listQueue(
     { state, q = "", ...request }: RouteValues<"GET /admin/contracts">,
 ): Promise<Page<Contract>> {
     const page = await readPage<ContractRow>(sql, request, {
-        select: rest =>
-            `SELECT c.* FROM unnest($1::text[]) wanted, LATERAL (SELECT * FROM contracts WHERE state = wanted ${rest}) c`,
+        select: ({ conditions, sorting }) =>
+            `SELECT c.* FROM unnest($1::text[]) wanted, LATERAL (SELECT * FROM contracts WHERE state = wanted ${conditions} ${sorting}) c`,
         values: [state ? [state] : CONTRACT_STATES],
         filters: { "strpos(search_text, ?) > 0": foldText(q) },
         order: { keys: { urgency: "bigint", id: "uuid" }, direction: "ASC", of: row => [row.urgency, row.id] },

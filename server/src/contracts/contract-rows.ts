@@ -1,4 +1,6 @@
 import { estimateTax, seoulDay, type Contract, type Instant, type Party, type SecuritiesAccount } from "@unlisted/common";
+import { Contract as ContractSchema } from "@unlisted/common/api";
+import { fieldCopier } from "../database/row-shapes";
 import { changeable, platformShard, type Table, type Tally } from "../database/tables";
 import type { Services } from "../services";
 
@@ -66,19 +68,14 @@ export const contracts: Table<ContractRow> = {
     tallies: talliesOf,
 };
 
+const publishedFields = fieldCopier(Object.keys(ContractSchema.shape));
+
 /** A viewer who is neither party is an operator. */
 export function contractView({ settings, secrets }: Services, row: ContractRow, viewerId: string): Contract {
-    const {
-        securitiesAccountSealed: sealed,
-        remindAt: _remindAt,
-        sweepAt: _sweepAt,
-        urgency: _urgency,
-        searchText: _searchText,
-        ...shared
-    } = row;
+    const sealed = row.securitiesAccountSealed;
     const isSeller = viewerId === row.sellerId;
     const percent = settings.TRANSACTION_TAX_PERCENT;
-    return Object.assign(shared, {
+    return Object.assign(publishedFields(row) as Contract, {
         buyerConfirmed: row.buyerConfirmedAt !== null,
         sellerConfirmed: row.sellerConfirmedAt !== null,
         settlementAccount:

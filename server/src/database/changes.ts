@@ -1,4 +1,4 @@
-import type { Sql } from "./database";
+import type { Connection } from "./database";
 import { toColumns } from "./row-shapes";
 import { tallies, type Table, type Tally } from "./tables";
 
@@ -48,7 +48,7 @@ export class Changes {
             .filter(tally => tally.value !== 0);
     }
 
-    async store(sql: Sql): Promise<void> {
+    store(connection: Connection): void {
         const batches = [...this.touched].map(([table, rows]) => ({ table, rows: [...rows.keys()] }));
         const differences = this.tallyDifferences();
         if (differences.length > 0) batches.push({ table: tallies, rows: differences });
@@ -58,7 +58,7 @@ export class Changes {
         const writes = batches.map(({ table }, index) => `w${index} AS (${table.statement(`$${index + 1}`)} RETURNING 1)`);
         // Reading each write in turn fixes their order, which keeps the tallies last in the lock order.
         const inTurn = batches.map((_, index) => `(SELECT count(*) FROM w${index})`);
-        await sql.rows(
+        connection.sendAhead(
             `WITH ${writes.join()} SELECT ${inTurn.join()}`,
             batches.map(({ rows }) => JSON.stringify(rows.map(toColumns))),
         );

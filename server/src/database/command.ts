@@ -2,7 +2,7 @@ import type { Instant } from "@unlisted/common";
 import type { Notice } from "../realtime/notices";
 import type { Services } from "../services";
 import { Changes } from "./changes";
-import { DatabaseAway, type Sql } from "./database";
+import { DatabaseAway, type Connection } from "./database";
 
 /** One write: lock, check, change rows in memory, store them, commit, and only then tell anyone. */
 export class Command extends Changes {
@@ -13,7 +13,7 @@ export class Command extends Changes {
 
     constructor(
         readonly services: Services,
-        readonly sql: Sql,
+        readonly sql: Connection,
     ) {
         super();
         this.now = services.now();
@@ -45,7 +45,7 @@ export async function runCommand<Result>(services: Services, work: (command: Com
         .transaction(async sql => {
             const command = new Command(services, sql);
             const result = await work(command);
-            await command.store(sql);
+            command.store(sql);
             return { command, result };
         })
         .catch(error => resyncIfInDoubt(services, error));

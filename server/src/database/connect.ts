@@ -26,7 +26,7 @@ function createPool(config: pg.PoolConfig, log: Logger, ...onConnect: string[]):
         client.on("error", () => undefined);
         for (const statement of [...onConnect, SESSION_SETTINGS]) await client.query(statement);
     };
-    const pool = new pg.Pool({ ...config, idleTimeoutMillis: 0, onConnect: prepare });
+    const pool = new pg.Pool({ ...config, pipeline: true, idleTimeoutMillis: 0, onConnect: prepare });
     return pool.on("error", err => log.warn({ err }, "lost an idle database connection"));
 }
 

@@ -33,12 +33,19 @@ export abstract class Sql {
 }
 
 export class Connection extends Sql {
-    constructor(readonly client: pg.ClientBase) {
+    /** Statements sent ahead, whose answers have not been looked at yet. */
+    private readonly unanswered: Promise<unknown>[] = [];
+
+    constructor(readonly client: pg.PoolClient) {
         super();
     }
 
-    async rows<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
+    private async send<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
         if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+        // Whatever is sent within one turn leaves in one packet.
+        const { stream } = this.client.connection;
+        stream.cork();
+        process.nextTick(() => stream.uncork());
         try {
             return toRows(await this.client.query({ name: statementNames.get(text), text, values, rowMode: "array" }));
         } catch (error) {
@@ -46,6 +53,17 @@ export class Connection extends Sql {
                 error instanceof pg.DatabaseError ? !UNAVAILABLE.test(error.code ?? "") : error instanceof RangeError;
             throw isOurs ? error : new DatabaseAway(error as Error);
         }
+    }
+
+    /** Saves a round trip within a transaction: the statement travels with the next one, which fails if it does. */
+    sendAhead(text: string, values?: unknown[]): void {
+        const answer = this.send(text, values);
+        answer.catch(() => undefined);
+        this.unanswered.push(answer);
+    }
+
+    async rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
+        return (await Promise.all([this.send<Row>(text, values), ...this.unanswered.splice(0)]))[0];
     }
 
     /** Runs the statement that makes a write permanent. */
@@ -90,7 +108,7 @@ export class Database extends Sql {
         return this.withConnection(async connection => {
             for (let attempt = 1; ; attempt++) {
                 try {
-                    await connection.rows(begin);
+                    connection.sendAhead(begin);
                     const result = await work(connection);
                     await connection.commit("COMMIT");
                     return result;

@@ -65,9 +65,17 @@ export const byRevision: Ordering<{ id: string; revision: number }> = {
     of: row => [row.revision, row.id],
 };
 
-export interface PageQuery<Row> {
-    /** Ends in a WHERE clause. As a function it places the rest of that clause, and its sorting, in subqueries itself. */
-    select: string | ((rest: string, sorting: string) => string);
+interface Clauses {
+    /** The filters and the cursor, to follow a WHERE clause. */
+    conditions: string;
+    /** ORDER BY and LIMIT. */
+    sorting: string;
+    size: string;
+}
+
+interface PageQuery<Row> {
+    /** Ends in a WHERE clause. As a function it places the clauses in subqueries itself. */
+    select: string | ((clauses: Clauses) => string);
     values?: unknown[];
     /** Conditions that apply only when their value is given; each `?` stands for it. */
     filters?: Record<string, unknown>;
@@ -80,19 +88,16 @@ export async function readPage<Row>(sql: Sql, { cursor, limit }: PageRequest, qu
     const bind = (value: unknown): string => `$${values.push(value)}`;
     const [columns, types] = [Object.keys(order.keys), Object.values(order.keys)];
 
-    const conditions = Object.entries(filters).flatMap(([condition, value]) =>
-        value ? [condition.split("?").join(bind(value))] : [],
-    );
+    const tests = Object.entries(filters).flatMap(([test, value]) => (value ? [test.split("?").join(bind(value))] : []));
     if (cursor !== undefined) {
         const last = readCursor(cursor, types).map((value, index) => `${bind(value)}::${types[index]}`);
-        conditions.push(`(${columns.join()}) ${order.direction === "ASC" ? ">" : "<"} (${last.join()})`);
+        tests.push(`(${columns.join()}) ${order.direction === "ASC" ? ">" : "<"} (${last.join()})`);
     }
-    const sorting = `ORDER BY ${columns.map(column => `${column} ${order.direction}`).join()} LIMIT ${bind(limit + 1)}`;
-    const rest = `${conditions.map(condition => `AND ${condition}`).join(" ")} ${sorting}`;
-    const rows = await sql.rows<Row>(
-        typeof select === "string" ? `${select} ${rest}` : `${select(rest, sorting)} ${sorting}`,
-        values,
-    );
+    const conditions = tests.map(test => `AND ${test}`).join(" ");
+    const size = bind(limit + 1);
+    const sorting = `ORDER BY ${columns.map(column => `${column} ${order.direction}`).join()} LIMIT ${size}`;
+    const unsorted = typeof select === "string" ? `${select} ${conditions}` : select({ conditions, sorting, size });
+    const rows = await sql.rows<Row>(`${unsorted} ${sorting}`, values);
     return { items: rows.slice(0, limit), next: rows.length > limit ? writeCursor(order.of(rows[limit - 1]!)) : null };
 }
 

@@ -6,8 +6,8 @@ function remembering<Value>(convert: (name: string) => Value): (name: string) =>
     return name => known.get(name) ?? known.set(name, convert(name)).get(name)!;
 }
 
-export const toCamel = remembering(name => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()));
-export const toSnake = remembering(name => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`));
+const toCamel = (name: string): string => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+export const toSnake = (name: string): string => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 /** From "2027-01-04 01:00:00.02+00". Every connection is in UTC, and this is far cheaper than a Date. */
 function readInstant(text: string): Instant {
@@ -20,36 +20,51 @@ function readInteger(text: string): number {
     return value;
 }
 
-const holdsInstants = remembering(column => /(^|_)at$|^deadline$/.test(column));
+type Copier = (from: object) => object;
+const quoted = JSON.stringify;
+
+/**
+ * For each list of column or field names, compiles one object literal. `entry` writes a name's part of it.
+ * V8 keeps a wide object that is filled key by key as a hash table, which is slow to build, read and stringify.
+ */
+function copiers(entry: (name: string, index: number) => string): (names: string[]) => Copier {
+    const compile = remembering(list => {
+        const source = `return from => ({ ${list.split(",").filter(Boolean).map(entry).join()} })`;
+        return new Function("fromJson", "instantFromJson", source)(fromJson, instantFromJson) as Copier;
+    });
+    return names => compile(names.join());
+}
+
+const holdsInstants = (column: string): boolean => /(^|_)at$|^deadline$/.test(column);
+const plainCopier = copiers((column, index) => `${quoted(toCamel(column))}: from[${index}]`);
+const storedCopier = copiers(field => `${quoted(toSnake(field))}: from[${quoted(field)}]`);
+const nestedCopier = copiers(
+    column => `${quoted(toCamel(column))}: ${holdsInstants(column) ? "instantFromJson" : "fromJson"}(from[${quoted(column)}])`,
+);
+
+/** Copies the named fields of a row, and no others. */
+export const fieldCopier = copiers(field => `${quoted(field)}: from[${quoted(field)}]`);
+
+function instantFromJson(value: string | null): string | null {
+    return value?.endsWith("+00:00") ? readInstant(value.slice(0, -3)) : value;
+}
 
 /** Gives rows that arrive nested in JSON the same shape as plain ones. */
-function reshape(value: unknown, column = ""): unknown {
-    if (typeof value === "string")
-        return holdsInstants(column) && value.endsWith("+00:00") ? readInstant(value.slice(0, -3)) : value;
+function fromJson(value: unknown): unknown {
     if (typeof value !== "object" || value === null) return value;
-    if (Array.isArray(value)) return value.map(item => reshape(item));
-    const row: Record<string, unknown> = {};
-    for (const key in value) row[toCamel(key)] = reshape(value[key as keyof object], key);
-    return row;
+    return Array.isArray(value) ? value.map(fromJson) : nestedCopier(Object.keys(value))(value);
 }
 
 export const columnTypes = new pg.TypeOverrides();
 columnTypes.setTypeParser(pg.types.builtins.INT8, readInteger);
 columnTypes.setTypeParser(pg.types.builtins.DATE, text => text);
 columnTypes.setTypeParser(pg.types.builtins.TIMESTAMPTZ, readInstant);
-columnTypes.setTypeParser(pg.types.builtins.JSON, text => reshape(JSON.parse(text)));
+columnTypes.setTypeParser(pg.types.builtins.JSON, text => fromJson(JSON.parse(text)));
 
 export function toRows<Row>({ fields, rows }: pg.QueryArrayResult<unknown[]>): Row[] {
-    const names = fields.map(field => toCamel(field.name));
-    return rows.map(values => {
-        const row: Record<string, unknown> = {};
-        names.forEach((name, index) => (row[name] = values[index]));
-        return row as Row;
-    });
+    return rows.map(plainCopier(fields.map(field => field.name))) as Row[];
 }
 
-export function toColumns(row: object): Record<string, unknown> {
-    const columns: Record<string, unknown> = {};
-    for (const key in row) columns[toSnake(key)] = row[key as keyof object];
-    return columns;
+export function toColumns(row: object): object {
+    return storedCopier(Object.keys(row))(row);
 }

@@ -3,15 +3,17 @@ import helmet from "helmet";
 import { randomUUID } from "node:crypto";
 import type { Gatekeeper } from "../accounts/gatekeeper";
 import type { Services } from "../services";
+import type { Settings } from "../settings";
 import { SetupError } from "../setup-error";
 import type { Handlers } from "./handlers";
 import { languageOf, notFound, TooMany, toRefusal } from "./problems";
 import { createRouter } from "./router";
 import { createWebApp } from "./web-app";
 
-function trustProxy(app: Express, setting: string): void {
+export function createApp({ TRUST_PROXY: trusted }: Settings): Express {
+    const app = express().disable("etag").disable("x-powered-by");
     try {
-        app.set("trust proxy", /^(true|false|\d+)$/.test(setting) ? JSON.parse(setting) : setting);
+        return app.set("trust proxy", /^(true|false|\d+)$/.test(trusted) ? JSON.parse(trusted) : trusted);
     } catch {
         throw new SetupError("TRUST_PROXY must be a number of hops, a list of addresses, or a name such as loopback");
     }
@@ -46,9 +48,7 @@ function answerProblem({ log }: Services): ErrorRequestHandler {
     };
 }
 
-export function createApp(services: Services, gatekeeper: Gatekeeper, handlers: Handlers): Express {
-    const app = express().disable("etag").disable("x-powered-by");
-    trustProxy(app, services.settings.TRUST_PROXY);
+export function routeApp(app: Express, services: Services, gatekeeper: Gatekeeper, handlers: Handlers): Express {
     // All that an answer which is not a page needs. The web app adds the rest.
     const nothingRuns = helmet.contentSecurityPolicy({
         useDefaults: false,

@@ -75,10 +75,14 @@ export async function listThreads(
         sql,
         { cursor: place, limit },
         {
-            select: (rest, sorting) =>
-                threadsFrom(`(
-            SELECT n.* FROM unnest($2::boolean[]) is_active,
-                LATERAL (${parts.map(part => `(SELECT * FROM (${part}) part WHERE true ${rest})`).join(" UNION ALL ")}) n ${sorting})`),
+            // The indexes know only the hour, so each part reads on to the end of its last hour.
+            select: ({ conditions, sorting, size }) => {
+                const latest = (part: string): string =>
+                    `(SELECT * FROM (${part}) part WHERE true ${conditions} ORDER BY sort_hour DESC FETCH FIRST ${size} ROWS WITH TIES)`;
+                return threadsFrom(
+                    `(SELECT n.* FROM unnest($2::boolean[]) is_active, LATERAL (${parts.map(latest).join(" UNION ALL ")}) n ${sorting})`,
+                );
+            },
             values: [caller.id, phase ? [phase === "active"] : [true, false], asOf ?? "infinity"],
             filters: { "order_id = ?": orderId },
             order: {

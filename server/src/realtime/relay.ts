@@ -7,8 +7,13 @@ import { LOCKS } from "../database/locks";
 import type { Notice } from "./notices";
 
 const CHANNEL = "unlisted";
-// NOTIFY carries under 8,000 bytes, and drops a payload that repeats within its transaction, so pieces are numbered.
-const PIECES = /.{1,7900}/g;
+// In base64 this stays under the 8,000 bytes that NOTIFY carries.
+const PIECE_BYTES = 5700;
+// Pieces count down to 0. A process that is not listed yet has no clients yet, so with none listed there is nobody to tell.
+const TELL = `
+    SELECT pg_notify('${CHANNEL}', concat_ws(' ', $1::int, last - piece, encode(substr($2, 1 + piece * ${PIECE_BYTES}, ${PIECE_BYTES}), 'base64')))
+    FROM (SELECT (length($2::bytea) - 1) / ${PIECE_BYTES} AS last) size, generate_series(0, last) piece
+    WHERE EXISTS (SELECT FROM server_processes WHERE id <> $1)`;
 
 /**
  * Carries notices between the processes that share a PostgreSQL, in batches and after commit.
@@ -18,7 +23,7 @@ export class Relay {
     private client?: pg.Client;
     private id = 0;
     private hasLostNotices = false;
-    private received: string[] = [];
+    private received: Buffer[] = [];
 
     constructor(
         private readonly url: string,
@@ -27,12 +32,10 @@ export class Relay {
     ) {}
 
     private readonly enqueue = grouped<Notice[], void>(1000, async batches => {
-        const pieces = Buffer.from(JSON.stringify(batches.flat())).toString("base64").match(PIECES)!;
-        const payloads = pieces.map((piece, index) => `${this.id} ${pieces.length - 1 - index} ${piece}`);
         const sent = await this.query({
             name: "tell",
-            text: `SELECT pg_notify('${CHANNEL}', piece) FROM string_to_table($1, ',') piece`,
-            values: [payloads.join()],
+            text: TELL,
+            values: [this.id, Buffer.from(JSON.stringify(batches.flat()))],
         });
         if (!sent) this.hasLostNotices = true;
         return [];
@@ -54,9 +57,9 @@ export class Relay {
     private receive({ payload = "" }: pg.Notification): void {
         const [sender, piecesLeft, piece = ""] = payload.split(" ");
         if (Number(sender) === this.id) return;
-        this.received.push(piece);
+        this.received.push(Buffer.from(piece, "base64"));
         if (piecesLeft !== "0") return;
-        (JSON.parse(Buffer.from(this.received.splice(0).join(""), "base64").toString()) as Notice[]).forEach(this.hear);
+        (JSON.parse(Buffer.concat(this.received.splice(0)).toString()) as Notice[]).forEach(this.hear);
     }
 
     async connect(): Promise<void> {

@@ -27,7 +27,7 @@ async function setCompanyStatus(command: Command, id: string, status: Company["s
         if (isLive(desk.order.status) && !desk.order.suspendedByOperator) restate(command, desk);
     }
     // The answer's best bid and ask come from the orders as they now stand.
-    await command.store(command.sql);
+    command.store(command.sql);
     return lockCompany(command, id);
 }
 
