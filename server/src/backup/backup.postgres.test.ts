@@ -2,11 +2,14 @@ import { readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { afterEach, expect, test } from "vitest";
 import { sceneForEveryRoute } from "../../../testing/every-route";
+import { query } from "../../../testing/postgres-cluster";
 import { killAll, ServerProcess, startPlatform, unlisted } from "../../../testing/processes";
 import { emptyDatabase, scratchFolder } from "../../../testing/use-market";
 
 afterEach(killAll);
 
+const GUARDS = `SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
+    UNION ALL SELECT conname || pg_get_constraintdef(oid) FROM pg_constraint WHERE connamespace = 'public'::regnamespace ORDER BY 1`;
 const refused = cause => ({ code: 1, output: expect.stringContaining(cause) });
 
 test("data moves whole from the embedded database to PostgreSQL under a new key, and back", { timeout: 240_000 }, async () => {
@@ -24,6 +27,7 @@ test("data moves whole from the embedded database to PostgreSQL under a new key,
         await buyer.messages(thread),
         await buyer.call("GET /contracts/:id/agreement", { id }),
         await operator.call("GET /admin/queue"),
+        await operator.list("GET /admin/contracts", { q: "이서연" }),
         await operator.call("POST /admin/investors/:id/reveal-account", { id: buyer.id }),
     ];
     const before = await everything();
@@ -47,4 +51,8 @@ test("data moves whole from the embedded database to PostgreSQL under a new key,
         await server.stop();
         expect(await unlisted(["audit"], to)).toMatchObject({ code: 0 });
     }
+
+    const untouched = await emptyDatabase();
+    await unlisted(["audit"], untouched);
+    expect(await query(postgres.DATABASE_URL, GUARDS)).toEqual(await query(untouched.DATABASE_URL, GUARDS));
 });

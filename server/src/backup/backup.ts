@@ -8,23 +8,18 @@ import { generatedKey } from "../key-file";
 import type { Settings } from "../settings";
 import { SetupError } from "../setup-error";
 import type { Store } from "../store";
+import { batchesOf } from "./batches";
 import { END_MARK, TABLES, type Header, type Progress } from "./format";
 
-const BATCH_SIZE = 500;
-
-async function* linesOf({ client }: Connection, header: Header, progress: Progress): AsyncGenerator<string> {
+async function* linesOf(sql: Connection, header: Header, progress: Progress): AsyncGenerator<string> {
     yield `${JSON.stringify(header)}\n`;
     for (const table of TABLES) {
         yield `"${table}"\n`;
-        await client.query(`DECLARE dump NO SCROLL CURSOR FOR SELECT to_json(t)::text AS json FROM ${table} t`);
         let count = 0;
-        for (let isFull = true; isFull;) {
-            const { rows } = await client.query<{ json: string }>(`FETCH ${BATCH_SIZE} FROM dump`);
+        for await (const rows of batchesOf<{ json: string }>(sql, `SELECT to_json(t)::text AS json FROM ${table} t`)) {
             yield `[${rows.map(row => row.json).join()}]\n`;
             count += rows.length;
-            isFull = rows.length === BATCH_SIZE;
         }
-        await client.query("CLOSE dump");
         progress(table, count);
     }
     yield `${END_MARK}\n`;

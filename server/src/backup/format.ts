@@ -15,7 +15,7 @@ export type Header = z.infer<typeof Header>;
 
 export const END_MARK = "null";
 
-/** In the order of their foreign keys. */
+/** All but `contract_search`, which a trigger fills again, and the lists of migrations and running processes. */
 export const TABLES = [
     ...["platform", "users", "sessions", "refresh_tokens", "throttles", "idempotency_keys", "operator_actions"],
     ...["push_tokens", "push_outbox", "tallies", "companies", "disclosures", "watches", "holidays", "holdings"],

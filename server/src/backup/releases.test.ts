@@ -14,6 +14,7 @@ test.each(readdirSync("testing/releases"))("the data stored in %s opens whole", 
     const [settled] = await operator.list("GET /admin/contracts", { state: "settled" });
     expect(settled).toMatchObject({ buyerName: "이서연", amount: 200_000 });
     expect(await operator.list("GET /admin/contracts")).toHaveLength(5);
+    expect(await operator.list("GET /admin/contracts", { q: settled.paymentRef })).toEqual([settled]);
     expect((await operator.call("GET /admin/queue")).totals.received).toBe(600_001);
     expect(await operator.call("POST /admin/investors/:id/reveal-account", { id: settled.sellerId })).toMatchObject({
         bankAccount: "110234567890",

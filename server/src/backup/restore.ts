@@ -11,6 +11,15 @@ import { SetupError } from "../setup-error";
 import { changeKey } from "./change-key";
 import { END_MARK, Header, TABLES, type Progress } from "./format";
 
+// Foreign keys and indexes are several times faster to check and build once than row by row.
+const SLOW_TO_KEEP_UP = `
+    WITH loaded AS (SELECT to_regclass(name) AS id FROM unnest($1::text[]) name)
+    SELECT format('DROP INDEX %s', indexrelid::regclass) AS drop, pg_get_indexdef(indexrelid) AS rebuild
+    FROM pg_index JOIN loaded ON id = indrelid WHERE NOT indisunique
+    UNION ALL SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', id, conname),
+        format('ALTER TABLE %s ADD CONSTRAINT %I %s', id, conname, pg_get_constraintdef(oid))
+    FROM pg_constraint JOIN loaded ON id = conrelid WHERE contype = 'f'`;
+
 const damaged = (): SetupError => new SetupError("This file is not a whole backup. Nothing was restored");
 
 async function* readLines(file: string): AsyncGenerator<string, undefined> {
@@ -75,14 +84,11 @@ export async function restore(database: Database, settings: Settings, file: stri
     await database.transaction(async sql => {
         await sql.rows("LOCK users");
         await enforceEmpty(sql);
-        for (const step of [
-            "SET CONSTRAINTS ALL DEFERRED",
-            "DELETE FROM platform",
-            "DELETE FROM holidays",
-            "DELETE FROM throttles",
-        ])
-            await sql.rows(step);
+        for (const table of ["platform", "holidays", "throttles"]) await sql.rows(`DELETE FROM ${table}`);
+        const setAside = await sql.rows<Record<"drop" | "rebuild", string>>(SLOW_TO_KEEP_UP, [TABLES]);
+        for (const { drop } of setAside) await sql.rows(drop);
         await load(sql, lines, progress);
+        for (const { rebuild } of setAside) await sql.rows(rebuild);
         if (!isSameKey) await changeKey(sql, new Secrets(header.generatedKey!), new Secrets(key));
         if (!settings.SECRET_KEY) saveKey(settings.DATA_DIR, key);
     });
