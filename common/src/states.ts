@@ -2,6 +2,7 @@ export const SIDES = ["buy", "sell"] as const;
 export const PARTIES = ["buyer", "seller"] as const;
 export const VERIFICATIONS = ["pending", "verified", "rejected"] as const;
 export const ORDER_STATUSES = ["open", "negotiating", "filled", "cancelled", "expired", "suspended"] as const;
+export const LIVE_STATUSES: readonly OrderStatus[] = ["open", "negotiating", "suspended"];
 export const NEGOTIATION_STATES = ["open", "agreed", "declined", "withdrawn", "closed"] as const;
 export const CONTRACT_STATES = [
     "awaiting_confirmation",

@@ -2,7 +2,7 @@ import type { Message } from "./api/entities";
 import { MAX_AMOUNT, MAX_EXPIRY_DAYS, MIN_AGE } from "./limits";
 import { invalid, type Refusal } from "./refusals";
 import { shiftDay, type Day } from "./seoul-time";
-import type { OrderStatus, Side } from "./states";
+import { LIVE_STATUSES, type OrderStatus, type Side } from "./states";
 
 export interface Terms {
     price: number;
@@ -36,7 +36,7 @@ export function termsOf(proposal: Message): Terms {
 }
 
 export function isLive(status: OrderStatus): boolean {
-    return status === "open" || status === "negotiating" || status === "suspended";
+    return LIVE_STATUSES.includes(status);
 }
 
 export function oppositeSide(side: Side): Side {

@@ -267,7 +267,7 @@ export const Home = z
         orders: z.array(Order),
         negotiations: z.array(Negotiation),
         watches: z.array(Company),
-        unread: int,
+        unread: int.describe("Unread messages in all threads: exact below 100, and from there a lower bound"),
     })
     .meta({ id: "Home" });
 export type Home = z.infer<typeof Home>;

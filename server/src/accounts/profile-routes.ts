@@ -1,5 +1,6 @@
-import { checkAge, enforce, foldText, refuse, seoulDay, type Refusal } from "@unlisted/common";
+import { checkAge, enforce, refuse, seoulDay, type Refusal } from "@unlisted/common";
 import { byTime, mapPage, readPage } from "../database/paging";
+import { lookUp } from "../database/search";
 import type { Handlers } from "../http/handlers";
 import { queuePush } from "../notifications/outbox";
 import { listOperatorActions } from "./operator-log";
@@ -26,10 +27,11 @@ export const profileRoutes = {
         });
     },
 
-    async "GET /admin/investors"({ sql }, { q = "", verification, ...request }) {
+    async "GET /admin/investors"({ sql }, { q, verification, ...request }) {
         const page = await readPage<UserRow>(sql, request, {
             select: "SELECT * FROM users WHERE role = 'investor'",
-            filters: { "strpos(search_text, ?) > 0": foldText(q), "verification = ?": verification },
+            filters: await lookUp(sql, "users", q),
+            states: { verification },
             order: byTime("created_at", "createdAt"),
         });
         return mapPage(page, userView);

@@ -1,15 +1,9 @@
-import {
-    CONTRACT_STATES,
-    foldText,
-    isActive,
-    type Contract,
-    type ContractState,
-    type Page,
-    type RouteValues,
-} from "@unlisted/common";
+import { CONTRACT_STATES, isActive, type Contract, type ContractState, type Page, type RouteValues } from "@unlisted/common";
 import { byTime, mapPage, readPage } from "../database/paging";
+import { lookUp } from "../database/search";
 import type { Reading } from "../http/handlers";
 import { found } from "../http/problems";
+import { SEATS } from "../negotiations/thread-rows";
 import { contractView, type ContractRow } from "./contract-rows";
 
 const PHASES: Record<string, readonly ContractState[]> = {
@@ -42,10 +36,10 @@ export async function listOwnContracts(
 
 /** The contracts whose next step, or whose request to cancel, is the caller's to answer; soonest first. */
 export async function listWaitingOn({ sql, services, caller }: Reading): Promise<Contract[]> {
+    const inSeat = (seat: string): string =>
+        `SELECT contract_id FROM negotiations WHERE ${seat}_id = $1 AND state = 'agreed' AND ${seat}_id = ANY(turn_of)`;
     const rows = await sql.rows<ContractRow>(
-        `SELECT * FROM contracts c WHERE (buyer_id = $1 OR seller_id = $1) AND state IN ('awaiting_confirmation', 'awaiting_settlement', 'paid') AND (
-            cancel_requested_by = CASE WHEN buyer_id = $1 THEN 'seller' ELSE 'buyer' END
-            OR (SELECT $1 = ANY(turn_of) FROM negotiations WHERE id = c.negotiation_id)) ORDER BY deadline LIMIT 20`,
+        `SELECT * FROM contracts WHERE id = ANY(ARRAY(${SEATS.map(inSeat).join(" UNION ALL ")})) ORDER BY deadline LIMIT 20`,
         [caller.id],
     );
     return rows.map(row => contractView(services, row, caller.id));
@@ -53,13 +47,13 @@ export async function listWaitingOn({ sql, services, caller }: Reading): Promise
 
 export async function listQueue(
     { sql, services, caller }: Reading,
-    { state, q = "", ...request }: RouteValues<"GET /admin/contracts">,
+    { state, q, ...request }: RouteValues<"GET /admin/contracts">,
 ): Promise<Page<Contract>> {
     const page = await readPage<ContractRow>(sql, request, {
         select: ({ conditions, sorting }) =>
             `SELECT c.* FROM unnest($1::text[]) wanted, LATERAL (SELECT * FROM contracts WHERE state = wanted ${conditions} ${sorting}) c`,
         values: [state ? [state] : CONTRACT_STATES],
-        filters: { "strpos(search_text, ?) > 0": foldText(q) },
+        filters: await lookUp(sql, "contract_search", q),
         order: { keys: { urgency: "bigint", id: "uuid" }, direction: "ASC", of: row => [row.urgency, row.id] },
     });
     return mapPage(page, row => contractView(services, row, caller.id));

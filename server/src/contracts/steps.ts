@@ -3,6 +3,7 @@ import {
     endOfSeoulDay,
     isActive,
     isOverdue,
+    otherParty,
     PARTIES,
     partiesToAct,
     refuse,
@@ -70,11 +71,12 @@ export function recordStep(
     if (code === "shares_delivered" || code === "securities_account_set") return;
 
     const owing = partiesToAct(contract);
+    const askedToCancel = contract.cancelRequestedBy && otherParty(contract.cancelRequestedBy);
     addSystemLine(command, thread, code, details);
     changeThread(command, thread, {
         contractState: state,
         takesText: isActive(state) || contract.refundDue > 0,
-        turnOf: owing.map(party => contract[`${party}Id`]),
+        turnOf: PARTIES.filter(party => owing.includes(party) || party === askedToCancel).map(party => contract[`${party}Id`]),
     });
     for (const party of PARTIES.filter(party => (CONCERNS_ONLY[code] ?? party) === party)) {
         queuePush(

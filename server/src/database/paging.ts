@@ -1,4 +1,5 @@
 import { refuse, type Page } from "@unlisted/common";
+import pg from "pg";
 import { z } from "zod";
 import type { Sql } from "./database";
 
@@ -79,16 +80,19 @@ interface PageQuery<Row> {
     values?: unknown[];
     /** Conditions that apply only when their value is given; each `?` stands for it. */
     filters?: Record<string, unknown>;
+    /** Columns that must equal one of a few states. Each state gets its own plan, because some are rare and some are nearly every row. */
+    states?: Record<string, string | undefined>;
     order: Ordering<Row>;
 }
 
 export async function readPage<Row>(sql: Sql, { cursor, limit }: PageRequest, query: PageQuery<Row>): Promise<Page<Row>> {
-    const { select, filters = {}, order } = query;
+    const { select, filters = {}, states = {}, order } = query;
     const values = [...(query.values ?? [])];
     const bind = (value: unknown): string => `$${values.push(value)}`;
     const [columns, types] = [Object.keys(order.keys), Object.values(order.keys)];
 
     const tests = Object.entries(filters).flatMap(([test, value]) => (value ? [test.split("?").join(bind(value))] : []));
+    for (const [column, state] of Object.entries(states)) if (state) tests.push(`${column} = ${pg.escapeLiteral(state)}`);
     if (cursor !== undefined) {
         const last = readCursor(cursor, types).map((value, index) => `${bind(value)}::${types[index]}`);
         tests.push(`(${columns.join()}) ${order.direction === "ASC" ? ">" : "<"} (${last.join()})`);

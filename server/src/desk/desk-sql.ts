@@ -1,6 +1,6 @@
 import { companyLock } from "../database/locks";
+import { LIVE } from "../orders/order-sql";
 
-const LIVE = "status IN ('open', 'negotiating', 'suspended')";
 const OF_CONTRACT = "SELECT order_id, negotiation_id FROM contracts WHERE id =";
 
 /** From the id that a command names, the orders to lock and the threads to load with them. */

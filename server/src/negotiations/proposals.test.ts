@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@unlisted/common";
 import { expect, test } from "vitest";
 import { useMarket } from "../../../testing/use-market";
 
@@ -146,13 +147,19 @@ test("an operator reads a thread only once it is reported, and that is logged", 
     expect(await operator.list("GET /admin/reports", { state: "open" })).toEqual([]);
 });
 
-test("paging the Talk list neither skips nor repeats a thread that gets a message meanwhile", async () => {
-    const { seller, buyer, company } = await market.trade("company");
-    const ids = [];
-    while (ids.length < 5) ids.unshift((await market.trade("thread", { seller, buyer, company })).thread.id);
-    const first = await buyer.call("GET /negotiations", { limit: 2 });
-    await seller.call("POST /negotiations/:id/proposals", { id: ids[3], price: 100, quantity: 1 });
-    const rest = await buyer.list("GET /negotiations", { limit: 2, cursor: first.next });
-    expect([...first.items, ...rest].map(thread => thread.id)).toEqual(ids);
-    expect((await buyer.call("GET /me/home")).negotiations[0].id).toBe(ids[3]);
-});
+test.each([0, 25, 90])(
+    "paging Talk neither skips nor repeats a thread that gets a message, with threads %i minutes apart",
+    async gap => {
+        const { seller, buyer, company } = await market.trade("company");
+        const ids = [];
+        while (ids.length < 7) {
+            ids.unshift((await market.trade("thread", { seller, buyer, company })).thread.id);
+            await market.pass(gap * MINUTE_MS);
+        }
+        const first = await buyer.call("GET /negotiations", { limit: 2 });
+        await seller.call("POST /negotiations/:id/proposals", { id: ids[3], price: 100, quantity: 1 });
+        const rest = await buyer.list("GET /negotiations", { limit: 2, cursor: first.next });
+        expect([...first.items, ...rest].map(thread => thread.id)).toEqual(ids);
+        expect((await buyer.call("GET /me/home")).negotiations[0].id).toBe(ids[3]);
+    },
+);

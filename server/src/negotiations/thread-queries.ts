@@ -3,7 +3,7 @@ import type { Sql } from "../database/database";
 import { readCursor, readPage, writeCursor } from "../database/paging";
 import type { Reading } from "../http/handlers";
 import { found } from "../http/problems";
-import { negotiationView, type NegotiationRow, type Thread } from "./thread-rows";
+import { negotiationView, SEATS, type NegotiationRow, type Thread } from "./thread-rows";
 
 type Viewer = Pick<Reading, "sql" | "caller">;
 type Joined = NegotiationRow & Thread["order"] & Record<"lastMessage" | "earlierPending", Message | null>;
@@ -59,8 +59,8 @@ export async function listThreads(
 ): Promise<Page<Negotiation>> {
     const [asOf, place] = cursor === undefined ? [] : (readCursor(cursor, ["timestamptz", "text"]) as string[]);
     const timeThen = "(SELECT sent_at FROM messages WHERE negotiation_id = n.id AND sent_at <= $3 ORDER BY seq DESC LIMIT 1)";
-    const parts = ["initiator_id", "owner_id"].flatMap(seat => {
-        const mine = `FROM negotiations n WHERE ${seat} = $1 AND takes_text = is_active AND last_message_at`;
+    const parts = SEATS.flatMap(seat => {
+        const mine = `FROM negotiations n WHERE ${seat}_id = $1 AND takes_text = is_active AND last_message_at`;
         return [
             `SELECT *, last_message_at AS sort_at, last_message_hour AS sort_hour ${mine} <= $3`,
             ...(asOf
@@ -98,10 +98,12 @@ export async function listThreads(
     };
 }
 
+/** A badge stops at 99, so the count stops at 100 threads in each seat. */
 export async function countUnread({ sql, caller }: Viewer): Promise<number> {
     const inSeat = (seat: string): string =>
-        `(SELECT coalesce(sum(${seat}_unread), 0) FROM negotiations WHERE ${seat}_id = $1 AND may_have_unread)`;
-    return (await sql.one<{ count: number }>(`SELECT ${inSeat("initiator")} + ${inSeat("owner")} AS count`, [caller.id])).count;
+        `(SELECT ${seat}_unread AS unread FROM negotiations WHERE ${seat}_id = $1 AND may_have_unread AND ${seat}_unread > 0 LIMIT 100)`;
+    const total = `SELECT coalesce(sum(unread), 0) AS count FROM (${SEATS.map(inSeat).join(" UNION ALL ")}) threads`;
+    return (await sql.one<{ count: number }>(total, [caller.id])).count;
 }
 
 interface MessageRange {

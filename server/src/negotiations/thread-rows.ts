@@ -16,7 +16,9 @@ type Shared =
     | "lastMessageAt"
     | "createdAt"
     | "revision";
-export type Seat = "initiator" | "owner";
+
+export const SEATS = ["initiator", "owner"] as const;
+type Seat = (typeof SEATS)[number];
 
 export interface NegotiationRow extends Pick<Negotiation, Shared>, Record<`${Seat}${"ReadSeq" | "Unread"}`, number> {
     initiatorInitials: string;

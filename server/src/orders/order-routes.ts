@@ -3,10 +3,10 @@ import { ofKnownCompany } from "../companies/quotes";
 import { byRevision, byTime, mapPage, readPage, type Ordering } from "../database/paging";
 import type { Handlers, Reading } from "../http/handlers";
 import { found } from "../http/problems";
+import { LIVE } from "./order-sql";
 import { placeOrder } from "./place-order";
 
 const ORDERS = "SELECT *, (SELECT name FROM companies WHERE id = company_id) AS company_name FROM orders";
-const LIVE = "status IN ('open', 'negotiating', 'suspended')";
 const PHASES = { active: LIVE, ended: `NOT ${LIVE}` };
 const BOOK_HALVES = { sell: "book_rank(side, price) < 0", buy: "book_rank(side, price) > 0" };
 const newestFirst = byTime<Order>("created_at", "createdAt");

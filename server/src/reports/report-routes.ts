@@ -2,6 +2,7 @@ import { foldText, MAX_PAGE_SIZE, refuse, type Report } from "@unlisted/common";
 import type { Command } from "../database/command";
 import { newId } from "../database/ids";
 import { byTime, mapPage, readPage } from "../database/paging";
+import { containing } from "../database/search";
 import { changeable, platformShard, type Table } from "../database/tables";
 import { openThread } from "../desk/open-desk";
 import type { Handlers } from "../http/handlers";
@@ -67,10 +68,10 @@ export const reportRoutes = {
         return mapPage(await readPage(reading.sql, request, { select, values: [id, reading.caller.id], order }), reportView);
     },
 
-    async "GET /admin/reports"({ sql }, { state, q = "", ...request }) {
+    async "GET /admin/reports"({ sql }, { state, q, ...request }) {
         const page = await readPage<ReportRow>(sql, request, {
             select: `SELECT * FROM reports WHERE ${state ? `resolved_at IS ${state === "open" ? "" : "NOT"} NULL` : "true"}`,
-            filters: { "strpos(search_text, ?) > 0": foldText(q) },
+            filters: containing(q),
             order: byTime("created_at", "createdAt", state === "open" ? "ASC" : "DESC"),
         });
         return mapPage(page, reportView);

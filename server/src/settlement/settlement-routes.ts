@@ -1,7 +1,8 @@
-import { foldText, isBuyersName, seoulDay, type Deposit, type Disbursement, type Holiday, type Page } from "@unlisted/common";
+import { isBuyersName, seoulDay, type Deposit, type Disbursement, type Holiday, type Page } from "@unlisted/common";
 import { findOwnContract } from "../contracts/contract-queries";
 import { contractStep, partyStep } from "../contracts/steps";
 import { byTime, readPage, type PageRequest } from "../database/paging";
+import { containing } from "../database/search";
 import type { Handlers, Reading } from "../http/handlers";
 import { enforceReceived, recordDeposit } from "./deposits";
 import { DISBURSEMENTS, markSent } from "./disbursements";
@@ -46,10 +47,11 @@ export const settlementRoutes = {
     }),
 
     "POST /admin/disbursements/:id/sent": markSent,
-    "GET /admin/disbursements": ({ sql }, { state, contractId, q = "", ...request }) =>
+    "GET /admin/disbursements": ({ sql }, { state, contractId, q, ...request }) =>
         readPage<Disbursement>(sql, request, {
             select: DISBURSEMENTS,
-            filters: { "d.state = ?": state, "d.contract_id = ?": contractId, "strpos(c.search_text, ?) > 0": foldText(q) },
+            filters: { "d.contract_id = ?": contractId, ...containing(q) },
+            states: { "d.state": state },
             order: byTime("d.created_at", "createdAt", state === "due" ? "ASC" : "DESC"),
         }),
 

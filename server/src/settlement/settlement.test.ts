@@ -128,7 +128,10 @@ test("both parties together can cancel, but not once money is reported or record
             state: "awaiting_settlement",
             cancelRequestedBy: "buyer",
         });
-    expect((await seller.call("GET /me/home")).waiting).toMatchObject([{ id }]);
+    expect(await seller.call("GET /me/home")).toMatchObject({ waiting: [{ id }], negotiations: [{ isMyTurn: true }] });
+    await buyer.call("DELETE /contracts/:id/cancel", { id });
+    expect(await seller.call("GET /me/home")).toMatchObject({ waiting: [], negotiations: [{ isMyTurn: false }] });
+    await buyer.call("POST /contracts/:id/cancel", { id });
     expect(await seller.call("POST /contracts/:id/cancel", { id })).toMatchObject({
         state: "failed",
         failReason: "mutual_cancel",

@@ -5,6 +5,7 @@ import { runCommand, type Command } from "../database/command";
 import { DatabaseAway } from "../database/database";
 import { openDeal, openOrder } from "../desk/open-desk";
 import { queuePush } from "../notifications/outbox";
+import { LIVE } from "../orders/order-sql";
 import { isPastExpiry } from "../orders/orders";
 import type { Services } from "../services";
 import { failIfOverdue } from "../settlement/fail-contract";
@@ -39,7 +40,7 @@ export async function sweep(services: Services, stopping?: AbortSignal): Promise
     // Shuffled, so that several processes share the work and do not queue behind each other.
     const due = await services.database.rows<{ kind: keyof typeof STEPS; id: string }>(
         `SELECT * FROM (
-            SELECT 'order' AS kind, id FROM orders WHERE status IN ('open', 'negotiating', 'suspended') AND expires_at < $1
+            SELECT 'order' AS kind, id FROM orders WHERE ${LIVE} AND expires_at < $1
             UNION ALL SELECT 'contract', id FROM contracts WHERE sweep_at <= $2) due ORDER BY random()`,
         [seoulDay(now), now],
     );
