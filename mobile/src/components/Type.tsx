@@ -1,9 +1,10 @@
 import { useLanguage } from "@/services/preferences";
 import { fontFamily } from "@/theme/fonts";
-import type { Tone } from "@/theme/palettes";
-import { usePalette } from "@/theme/theme";
+import { TONES, type Tone } from "@/theme/palettes";
+import { themed } from "@/theme/theme";
+import type { Language } from "@unlisted/common";
 import type { ReactNode } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 
 const sizes = StyleSheet.create({
     title: { fontSize: 26, lineHeight: 32 },
@@ -19,6 +20,14 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
 });
 
+const useTones = themed(palette => Object.fromEntries(TONES.map(tone => [tone, { color: palette[tone] }])));
+const facesIn = (language: Language): Record<"regular" | "medium", TextStyle> =>
+    StyleSheet.create({
+        regular: { fontFamily: fontFamily("regular", language) },
+        medium: { fontFamily: fontFamily("medium", language) },
+    });
+const FACES = { en: facesIn("en"), ko: facesIn("ko") };
+
 interface Props extends TextProps {
     size?: keyof typeof sizes;
     tone?: Tone;
@@ -28,19 +37,12 @@ interface Props extends TextProps {
 
 /** All text. The two smallest sizes are muted unless given a tone. */
 export function Type({ size = "body", tone, centred, fill, style, ...props }: Props): ReactNode {
-    const color = usePalette()[tone ?? (size === "caption" || size === "tiny" ? "muted" : "text")];
-    const family = fontFamily(size === "title" || size === "figure" || size === "strong" ? "medium" : "regular", useLanguage());
+    const colour = useTones()[tone ?? (size === "caption" || size === "tiny" ? "muted" : "text")];
+    const face = FACES[useLanguage()][size === "title" || size === "figure" || size === "strong" ? "medium" : "regular"];
     return (
         <Text
             {...props}
-            style={[
-                styles.base,
-                sizes[size],
-                centred && styles.centred,
-                fill && styles.fill,
-                { color, fontFamily: family },
-                style,
-            ]}
+            style={[styles.base, sizes[size], centred && styles.centred, fill && styles.fill, colour, face, style]}
         />
     );
 }

@@ -20,7 +20,8 @@ const dark = {
 };
 
 export type Palette = typeof dark;
-export type Tone = "text" | "muted" | "onAccent" | "buy" | "sell" | "turn" | "done" | "danger";
+export const TONES = ["text", "muted", "onAccent", "buy", "sell", "turn", "done", "danger"] as const;
+export type Tone = (typeof TONES)[number];
 
 const light: Palette = {
     isDark: false,

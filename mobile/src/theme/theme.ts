@@ -1,5 +1,6 @@
 import { usePreferences } from "@/services/preferences";
-import { StyleSheet, useColorScheme, type ViewStyle } from "react-native";
+import { Appearance, StyleSheet, type ViewStyle } from "react-native";
+import { create } from "zustand";
 import { PALETTES, type Palette } from "./palettes";
 import { SYSTEM_PALETTES } from "./system-palettes";
 
@@ -7,11 +8,16 @@ export const GAP = 10;
 export const TOUCH = 44;
 export const TAB_BAR_HEIGHT = 60;
 
-export function usePalette(): Palette {
-    const chosen = usePreferences(preferences => preferences.theme);
-    const system = useColorScheme() === "light" ? "light" : "dark";
-    return chosen === "system" ? SYSTEM_PALETTES[system] : PALETTES[chosen];
+function currentPalette(): Palette {
+    const chosen = usePreferences.getState().theme;
+    return chosen === "system" ? SYSTEM_PALETTES[Appearance.getColorScheme() === "light" ? "light" : "dark"] : PALETTES[chosen];
 }
+
+// Nearly every component asks, so the answer is worked out once for all of them.
+export const usePalette = create<Palette>(currentPalette);
+const repaint = (): void => usePalette.setState(currentPalette(), true);
+usePreferences.subscribe(repaint);
+Appearance.addChangeListener(repaint);
 
 /** Turns styles written as a function of the palette into a hook. Each palette's sheet is made once. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(write: (palette: Palette) => Styles): () => Styles {

@@ -6,7 +6,7 @@ import { GAP } from "@/theme/theme";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { Message, Negotiation } from "@unlisted/common";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import { ScrollView, StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Shortcuts } from "./Shortcuts";
 import { toTimelineRows, type TimelineRow } from "./timeline-rows";
@@ -55,6 +55,9 @@ export function Timeline({ thread, messages }: { thread: Negotiation; messages: 
                 maintainVisibleContentPosition={KEEP_PLACE}
                 onStartReached={() => void loadEarlier(id).catch(() => undefined)}
                 onStartReachedThreshold={1}
+                // FlashList makes its scroller an Animated one, and by default does so twice, on every row that it recycles.
+                renderScrollComponent={ScrollView}
+                scrollEventThrottle={1}
                 onScroll={followScroll}
                 keyboardShouldPersistTaps="handled"
                 tabIndex={0}
