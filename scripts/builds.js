@@ -1,6 +1,6 @@
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import { gzipSync } from "node:zlib";
 import { run, unlessUnchanged } from "./steps.js";
 
@@ -16,6 +16,7 @@ const APP = [
     "babel.config.js",
     "package.json",
 ].map(path => `mobile/${path}`);
+const PDF_FONTS = ["400Regular/NotoSansKR_400Regular.ttf", "600SemiBold/NotoSansKR_600SemiBold.ttf", "LICENSE_FONT"];
 const { resolve } = createRequire(new URL("../mobile/package.json", import.meta.url));
 
 export function buildServer() {
@@ -23,12 +24,11 @@ export function buildServer() {
         "Building the server",
         { inputs: [...SHARED, "server/src"], stamp: "server/dist/.built" },
         async () => {
+            rmSync("server/dist/fonts", { recursive: true, force: true });
             mkdirSync("server/dist/fonts", { recursive: true });
             for (const file of readdirSync("server/dist")) if (file.endsWith(".js")) rmSync(join("server/dist", file));
-            for (const font of ["Pretendard-Regular.otf", "Pretendard-SemiBold.otf"]) {
-                copyFileSync(resolve(`pretendard/dist/public/static/${font}`), `server/dist/fonts/${font}`);
-            }
-            copyFileSync(resolve("pretendard/dist/LICENSE.txt"), "server/dist/fonts/LICENSE.txt");
+            for (const file of PDF_FONTS)
+                copyFileSync(resolve(`@expo-google-fonts/noto-sans-kr/${file}`), `server/dist/fonts/${basename(file)}`);
             const { build } = await import("esbuild");
             const external = Object.keys(JSON.parse(readFileSync("package.json", "utf8")).dependencies);
             await build({

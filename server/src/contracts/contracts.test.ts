@@ -68,6 +68,12 @@ test("the agreement is fixed when terms are agreed, and its PDF is real text in 
     expect(text).not.toContain("Renamed");
 });
 
+test.each(["李瑞姸", "Nguyễn Thị Hồng", "山田 さくら"])("the PDF prints the name %s", async name => {
+    const { buyer, id } = await market.trade("awaiting_settlement", { buyer: await market.investor(name) });
+    const { text } = await extractText(new Uint8Array(await buyer.call("GET /contracts/:id/agreement.pdf", { id })));
+    expect(text).toEqual([expect.stringContaining(name), expect.stringContaining(name)]);
+});
+
 test("the buyer's securities account is remembered, and shown to the seller only while the payment is held", async () => {
     const { operator, seller, buyer, company, id } = await market.trade("awaiting_settlement");
     const set = person =>

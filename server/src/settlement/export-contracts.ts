@@ -1,11 +1,11 @@
 import { seoulTimestamp, type Instant } from "@unlisted/common";
 import { stringify, type Options } from "csv-stringify/sync";
 import { Readable } from "node:stream";
-import { NIL } from "uuid";
 import type { ContractRow } from "../contracts/contract-rows";
 import type { Sql } from "../database/database";
 
 const BATCH_SIZE = 500;
+const LOWEST_ID = "00000000-0000-0000-0000-000000000000";
 const FOR_EXCEL: Options = { escape_formulas: true, quoted_string: true, record_delimiter: "windows" };
 
 const VALUES = {
@@ -38,7 +38,7 @@ function toCells(row: ContractRow): unknown[] {
 async function* csvParts(sql: Sql): AsyncGenerator<string> {
     // Without the byte order mark Excel misreads Hangul.
     yield stringify([Object.values({ ...VALUES, ...TIMES })], { ...FOR_EXCEL, bom: true });
-    for (let after: string | undefined = NIL; after;) {
+    for (let after: string | undefined = LOWEST_ID; after;) {
         const rows: ContractRow[] = await sql.rows(`SELECT * FROM contracts WHERE id > $1 ORDER BY id LIMIT ${BATCH_SIZE}`, [
             after,
         ]);
