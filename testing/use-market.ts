@@ -5,7 +5,7 @@ import { LocalMarket } from "./local-market";
 import { newDatabase } from "./postgres-cluster";
 import { newFolder } from "./scratch";
 
-export const MONDAY_MORNING = "2027-01-04T10:00:00+09:00";
+const MONDAY_MORNING = "2027-01-04T10:00:00+09:00";
 
 export const scratchFolder = () => newFolder(inject("scratch"));
 

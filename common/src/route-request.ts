@@ -1,6 +1,6 @@
 import type { RouteName } from "./api/routes";
 
-export interface RouteRequest {
+interface RouteRequest {
     method: string;
     /** The path, with its query. */
     url: string;

@@ -24,7 +24,7 @@ import { sweep } from "./workflows/sweeper";
 
 const DRAIN_MS = 10_000;
 
-export interface ServerOptions {
+interface ServerOptions {
     clock?: () => number;
     log?: Logger;
     sweepPauseMs?: number;

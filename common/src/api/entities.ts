@@ -84,7 +84,14 @@ export type Holding = z.infer<typeof Holding>;
 const offer = { side, price: int, remaining: int, minLot: int, status: orderStatus };
 
 export const BookRow = z
-    .object({ id, ...offer, note: z.string().nullable(), initials: z.string(), isMine: z.boolean() })
+    .object({
+        id,
+        ...offer,
+        note: z.string().nullable(),
+        initials: z.string(),
+        isMine: z.boolean(),
+        myNegotiationId: id.optional().describe("The open thread that the caller started on it"),
+    })
     .meta({ id: "BookRow" });
 export type BookRow = z.infer<typeof BookRow>;
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { CONTRACT_STATES, STATEMENT_VERDICTS, SYSTEM_CODES } from "../states";
+import { CONTRACT_STATES, STATEMENT_VERDICTS, SYSTEM_CODES, VERIFICATIONS } from "../states";
 import { StepDetails } from "./entities";
 
 const id = z.uuid();
@@ -14,6 +14,7 @@ export const Disbursement = z
         userId: id,
         amount: int,
         state: z.enum(["due", "sent", "void"]).describe("A refund is void once the deposit behind it is reversed"),
+        takenBy: z.string().nullable().describe("The email of the operator who is making the transfer"),
         payeeName: z.string(),
         companyName: z.string(),
         paymentRef: z.string(),
@@ -22,6 +23,11 @@ export const Disbursement = z
     })
     .meta({ id: "Disbursement" });
 export type Disbursement = z.infer<typeof Disbursement>;
+
+export const BankAccount = z
+    .object({ bankName: z.string(), bankAccount: z.string(), verification: z.enum(VERIFICATIONS) })
+    .meta({ id: "BankAccount" });
+export type BankAccount = z.infer<typeof BankAccount>;
 
 export const ContractEvent = z
     .object({
@@ -38,6 +44,7 @@ export type ContractEvent = z.infer<typeof ContractEvent>;
 export const QueueSummary = z
     .object({
         counts: z.object({ payment: int, delivery: int, disbursements: int, problems: int }),
+        applicants: int.describe("Investors whose details wait for an operator, counted up to 100"),
         totals: z.object({ received: int, held: int, due: int, sent: int }),
         holidaysMissingFor: int.nullable().describe("A year within 90 days that has no holidays entered"),
     })
@@ -48,7 +55,14 @@ export const Holiday = z.object({ date: z.iso.date(), name: z.string() }).meta({
 export type Holiday = z.infer<typeof Holiday>;
 
 export const AuditEntry = z
-    .object({ id, operator: z.string(), action: z.string(), input: z.record(z.string(), z.unknown()), at: instant })
+    .object({
+        id,
+        operator: z.string(),
+        action: z.string(),
+        subject: z.string().describe("The reference or the names that it concerned"),
+        input: z.record(z.string(), z.unknown()),
+        at: instant,
+    })
     .meta({ id: "AuditEntry" });
 export type AuditEntry = z.infer<typeof AuditEntry>;
 

@@ -3,8 +3,16 @@ import { fields } from "../fields";
 import { MAX_STATEMENT_ROWS } from "../limits";
 import { CONTRACT_STATES, VERIFICATIONS } from "../states";
 import { Company, Contract, Deposit, Disclosure, Holding, Message, Order, Report, User } from "./entities";
-import { AuditEntry, ContractEvent, Disbursement, Holiday, QueueSummary, StatementPreview } from "./operator-entities";
-import { id, pageOf, pageQuery, reasonBody, search, text, whole, type RouteSpec } from "./values";
+import {
+    AuditEntry,
+    BankAccount,
+    ContractEvent,
+    Disbursement,
+    Holiday,
+    QueueSummary,
+    StatementPreview,
+} from "./operator-entities";
+import { id, pageOf, pageQuery, reasonBody, search, text, typed, whole, type RouteSpec } from "./values";
 
 const access = "operator";
 const name = text(fields.name);
@@ -79,7 +87,7 @@ export const operatorRoutes = {
         summary: "Reveal a bank account",
         access,
         unstored: true,
-        answer: z.object({ bankName: z.string(), bankAccount: z.string(), verification: z.enum(VERIFICATIONS) }),
+        answer: BankAccount,
     },
 
     "GET /admin/holidays": {
@@ -149,6 +157,13 @@ export const operatorRoutes = {
         access,
         query: searchQuery.extend({ state: z.enum(["due", "sent", "void"]).optional(), contractId: id.optional() }),
         answer: pageOf(Disbursement),
+    },
+    "POST /admin/disbursements/:id/take": {
+        summary: "Become the one operator who makes a transfer, and see the account to pay",
+        access,
+        unstored: true,
+        body: z.object({ takeOverFrom: typed(fields.email).optional() }),
+        answer: BankAccount,
     },
     "POST /admin/disbursements/:id/sent": { summary: "Mark a payout or refund sent", access, answer: Disbursement },
     "POST /admin/statements/preview": {

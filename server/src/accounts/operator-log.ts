@@ -5,7 +5,9 @@ import { newId } from "../database/ids";
 import { byTime, readPage, type PageRequest } from "../database/paging";
 import { appendOnly } from "../database/tables";
 
-const operatorActions = appendOnly<Omit<AuditEntry, "operator"> & { operatorId: string | null }>("operator_actions");
+const operatorActions = appendOnly<Omit<AuditEntry, "operator" | "subject"> & { operatorId: string | null }>(
+    "operator_actions",
+);
 
 export function logOperatorAction(command: Command, action: string, input: Record<string, unknown>): void {
     // A pasted statement holds other people's banking; the rows recorded from it are in the ledger.
@@ -13,9 +15,19 @@ export function logOperatorAction(command: Command, action: string, input: Recor
     command.insert(operatorActions, { id: newId(), operatorId: command.actorId, action, input: kept, at: command.now });
 }
 
+const ID = "(input ->> 'id')::uuid";
+// An id is unique across tables, so whichever knows it gives the name.
+const ENTRIES = `
+    SELECT id, (SELECT email FROM users WHERE id = operator_id) AS operator, action, input, at, concat_ws(' · ', coalesce(
+        (SELECT payment_ref FROM contracts WHERE id = ${ID}),
+        (SELECT coalesce(legal_name, email) FROM users WHERE id = ${ID}),
+        (SELECT payment_ref FROM contracts WHERE id = (
+            SELECT contract_id FROM disbursements WHERE id = ${ID} UNION ALL SELECT contract_id FROM deposits WHERE id = ${ID})),
+        (SELECT reporter_name FROM reports WHERE id = ${ID} OR negotiation_id = ${ID} LIMIT 1),
+        (SELECT name FROM companies WHERE id = coalesce((SELECT company_id FROM orders WHERE id = ${ID}), ${ID}))),
+        (SELECT name FROM companies WHERE id = (input ->> 'companyId')::uuid)) AS subject
+    FROM operator_actions WHERE true`;
+
 export function listOperatorActions(sql: Sql, request: PageRequest): Promise<Page<AuditEntry>> {
-    return readPage<AuditEntry>(sql, request, {
-        select: "SELECT a.id, u.email AS operator, a.action, a.input, a.at FROM operator_actions a, users u WHERE u.id = a.operator_id",
-        order: byTime("a.at", "at"),
-    });
+    return readPage<AuditEntry>(sql, request, { select: ENTRIES, order: byTime("at", "at") });
 }

@@ -1,13 +1,10 @@
-import { checkAge, enforce, refuse, seoulDay, type Refusal } from "@unlisted/common";
+import { checkAge, enforce, refuse, seoulDay } from "@unlisted/common";
 import { byTime, mapPage, readPage } from "../database/paging";
 import { lookUp } from "../database/search";
 import type { Handlers } from "../http/handlers";
 import { queuePush } from "../notifications/outbox";
 import { listOperatorActions } from "./operator-log";
-import { changeUser, findInvestor, userView, type UserRow } from "./users";
-
-const noDetails = (): Refusal =>
-    refuse(409, "no_details", "This investor has not submitted their details", "투자자가 아직 정보를 제출하지 않았습니다");
+import { changeUser, findInvestor, noDetails, revealAccount, userView, type UserRow } from "./users";
 
 export const profileRoutes = {
     "GET /me": async ({ sql, caller }) => userView(await sql.one<UserRow>("SELECT * FROM users WHERE id = $1", [caller.id])),
@@ -56,11 +53,6 @@ export const profileRoutes = {
         return verified;
     },
 
-    async "POST /admin/investors/:id/reveal-account"({ sql, services }, { id }) {
-        const { bankName, bankAccountSealed, verification } = await findInvestor(sql, id);
-        if (!bankName || !bankAccountSealed) throw noDetails();
-        return { bankName, bankAccount: services.secrets.unseal(bankAccountSealed), verification };
-    },
-
+    "POST /admin/investors/:id/reveal-account": (command, { id }) => revealAccount(command, id),
     "GET /admin/audit-log": ({ sql }, request) => listOperatorActions(sql, request),
 } satisfies Partial<Handlers>;

@@ -1,4 +1,4 @@
-import { foldText, refuse, type Instant, type User } from "@unlisted/common";
+import { foldText, refuse, type BankAccount, type Instant, type Refusal, type User } from "@unlisted/common";
 import type { Command } from "../database/command";
 import type { Sql } from "../database/database";
 import { newId } from "../database/ids";
@@ -67,4 +67,14 @@ export function changeUser(command: Command, user: UserRow, changes: Partial<Use
 
 export async function findInvestor(sql: Sql, id: string, lock: "FOR NO KEY UPDATE" | "" = ""): Promise<UserRow> {
     return found(await sql.row<UserRow>(`SELECT * FROM users WHERE id = $1 AND role = 'investor' ${lock}`, [id]));
+}
+
+export const noDetails = (): Refusal =>
+    refuse(409, "no_details", "This investor has not submitted their details", "투자자가 아직 정보를 제출하지 않았습니다");
+
+/** Takes a command, because only writes reach the operators' log. */
+export async function revealAccount({ sql, services }: Command, investorId: string): Promise<BankAccount> {
+    const { bankName, bankAccountSealed, verification } = await findInvestor(sql, investorId);
+    if (!bankName || !bankAccountSealed) throw noDetails();
+    return { bankName, bankAccount: services.secrets.unseal(bankAccountSealed), verification };
 }

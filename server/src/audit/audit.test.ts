@@ -62,5 +62,7 @@ test.each(Object.keys(INVARIANTS))("the audit names the row that breaks: %s", as
 
 test("a backup covers every table that holds data", async () => {
     const tables = await market.sql("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
-    expect(tables.map(row => row.tablename).sort()).toEqual([...TABLES, "migrations", "server_processes"].sort());
+    expect(tables.map(row => row.tablename).sort()).toEqual(
+        [...TABLES, "contract_search", "migrations", "server_processes"].sort(),
+    );
 });

@@ -3,7 +3,7 @@ import { INVARIANTS } from "./invariants";
 
 const MOST_NAMED = 20;
 
-export interface Breach {
+interface Breach {
     invariant: string;
     count: number;
     /** The first few rows that break it. */

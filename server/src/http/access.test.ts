@@ -25,7 +25,8 @@ const ACCESS = {
         POST /admin/investors/:id/{verify|reject|reveal-account}, PUT /admin/investors/:id/holdings/:companyId,
         GET /admin/{holidays|queue|disbursements|reports|audit-log}, {PUT|DELETE} /admin/holidays/:date,
         GET /admin/contracts{|.csv|/:id|/:id/trail|/:id/deposits}, POST /admin/contracts/:id/{paid|deposits|delivered|fail|reject-report|extend},
-        POST /admin/{deposits/:id/reverse|disbursements/:id/sent|statements|statements/preview|reports/:id/resolve|negotiations/:id/transcript}`,
+        POST /admin/disbursements/:id/{take|sent},
+        POST /admin/{deposits/:id/reverse|statements|statements/preview|reports/:id/resolve|negotiations/:id/transcript}`,
 };
 
 const expand = pattern =>

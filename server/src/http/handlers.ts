@@ -6,7 +6,7 @@ import type { Command } from "../database/command";
 import type { Sql } from "../database/database";
 import type { Services } from "../services";
 
-export interface Visit {
+interface Visit {
     services: Services;
     address: string;
 }

@@ -39,7 +39,7 @@ const claimKeyAndCaller = (lock: string): string => `
     SELECT u.*, claim.* FROM users u JOIN sessions s ON s.user_id = u.id LEFT JOIN claim ON true
     WHERE u.id = $1 AND s.id = $2 FOR ${lock} OF u`;
 
-export interface WriteRequest {
+interface WriteRequest {
     name: RouteName;
     spec: RouteSpec;
     pass: Pass;

@@ -12,7 +12,7 @@ import { threadEnded } from "./thread-refusals";
 const MAX_GROUP = 500;
 const LANES = 2;
 
-export interface Draft {
+interface Draft {
     negotiationId: string;
     senderId: string;
     clientId: string;

@@ -43,15 +43,19 @@ export const orderRoutes = {
 
     async "GET /companies/:id/book"({ sql, caller }, { id, side, ...request }) {
         const page = await readPage<BookRow & Ranked>(sql, request, {
-            select: `SELECT id, side, price, remaining, min_lot, note, status, initials, user_id = $2 AS is_mine, book_rank(side, price) AS rank, created_at
-                FROM orders WHERE company_id = $1 AND ${LIVE} AND ${side ? BOOK_HALVES[side] : "true"}`,
+            select: `SELECT id, side, price, remaining, min_lot, note, status, initials, user_id = $2 AS is_mine, book_rank(side, price) AS rank, created_at,
+                    (SELECT id FROM negotiations WHERE o.status <> 'open' AND order_id = o.id AND initiator_id = $2 AND state = 'open') AS my_negotiation_id
+                FROM orders o WHERE company_id = $1 AND ${LIVE} AND ${side ? BOOK_HALVES[side] : "true"}`,
             values: [id, caller.id],
             order: asInBook,
         });
         return ofKnownCompany(
             sql,
             id,
-            mapPage(page, ({ rank: _rank, createdAt: _createdAt, ...row }) => row),
+            mapPage(page, ({ rank: _rank, createdAt: _createdAt, ...row }) => ({
+                ...row,
+                myNegotiationId: row.myNegotiationId ?? undefined,
+            })),
         );
     },
 

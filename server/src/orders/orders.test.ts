@@ -187,6 +187,14 @@ test("the book runs sells rising, then buys falling, and names nobody", async ()
     expect(await buyer.call("GET /companies/:id", { id: company.id })).toMatchObject({ bestBid: 200, bestAsk: 300 });
 });
 
+test("the book names a thread only to the person who started it, and only while it is open", async () => {
+    const { seller, buyer, company, thread } = await market.trade("thread");
+    const seenBy = async person => (await person.list("GET /companies/:id/book", { id: company.id }))[0].myNegotiationId;
+    expect(await Promise.all([buyer, seller, await market.investor()].map(seenBy))).toEqual([thread.id, undefined, undefined]);
+    await buyer.call("POST /negotiations/:id/end", { id: thread.id });
+    expect(await seenBy(buyer)).toBeUndefined();
+});
+
 test("a holding cannot go below what is reserved, or be set from a stale form", async () => {
     const { operator, seller, company } = await market.trade("settled", { quantity: 60, lot: 20 });
     const set = values =>

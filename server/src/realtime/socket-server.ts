@@ -13,7 +13,7 @@ import { Peer } from "./peer";
 const SIGN_IN_WAIT_MS = 5000;
 const MAX_FRAME_BYTES = 16 * 1024;
 
-export interface SocketServer {
+interface SocketServer {
     /** Drops the sockets that did not answer the last call, and calls again. */
     callRoll: () => void;
     close: () => void;

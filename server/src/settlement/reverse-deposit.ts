@@ -1,18 +1,19 @@
 import { refuse } from "@unlisted/common";
 import { recordStep } from "../contracts/steps";
-import type { Command } from "../database/command";
 import { newId } from "../database/ids";
 import type { Deal } from "../desk/desk";
+import type { SignedCommand } from "../http/handlers";
 import { deposits, type DepositRow } from "./deposits";
-import { addDisbursement, disbursements, type DisbursementRow } from "./disbursements";
+import { addDisbursement, disbursements, enforceNotTaken, type DisbursementRow } from "./disbursements";
 import { failIfOverdue } from "./fail-contract";
 
 /** Takes up to `wanted` out of refunds that are still due, and answers how much that was. */
-function shrinkRefunds(command: Command, deal: Deal, refunds: DisbursementRow[], wanted: number): number {
+function shrinkRefunds(command: SignedCommand, deal: Deal, refunds: DisbursementRow[], wanted: number): number {
     let taken = 0;
     for (const refund of refunds.filter(refund => refund.state === "due")) {
         const part = Math.min(refund.amount, wanted - taken);
         if (part === 0) break;
+        enforceNotTaken(command, refund);
         command.update(disbursements, refund, { state: "void", closedAt: command.now });
         if (part < refund.amount)
             addDisbursement(command, deal, { kind: "refund", amount: refund.amount - part, depositId: refund.depositId });
@@ -23,7 +24,7 @@ function shrinkRefunds(command: Command, deal: Deal, refunds: DisbursementRow[],
 
 /** Takes back money that never arrived: first from the refund that it caused, then from other refunds, then from what is held. */
 export async function reverseDeposit(
-    command: Command,
+    command: SignedCommand,
     deal: Deal,
     { id, reason }: { id: string; reason: string },
 ): Promise<void> {

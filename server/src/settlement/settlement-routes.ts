@@ -5,11 +5,11 @@ import { byTime, readPage, type PageRequest } from "../database/paging";
 import { containing } from "../database/search";
 import type { Handlers, Reading } from "../http/handlers";
 import { enforceReceived, recordDeposit } from "./deposits";
-import { DISBURSEMENTS, markSent } from "./disbursements";
+import { DISBURSEMENTS, markSent, takeTransfer } from "./disbursements";
 import { exportContracts } from "./export-contracts";
-import { yearWithoutHolidays } from "./holidays";
 import { extendDeadline, failWithReason, markDelivered, markPaid, rejectReport } from "./operator-steps";
 import { askToCancel, keepContract, reportSent } from "./party-steps";
+import { summariseQueue } from "./queue-summary";
 import { reverseDeposit } from "./reverse-deposit";
 
 function listDeposits({ sql }: Reading, { id, ...request }: PageRequest & { id: string }): Promise<Page<Deposit>> {
@@ -46,6 +46,7 @@ export const settlementRoutes = {
         });
     }),
 
+    "POST /admin/disbursements/:id/take": takeTransfer,
     "POST /admin/disbursements/:id/sent": markSent,
     "GET /admin/disbursements": ({ sql }, { state, contractId, q, ...request }) =>
         readPage<Disbursement>(sql, request, {
@@ -55,27 +56,7 @@ export const settlementRoutes = {
             order: byTime("d.created_at", "createdAt", state === "due" ? "ASC" : "DESC"),
         }),
 
-    async "GET /admin/queue"({ sql, now }) {
-        const { sums } = await sql.one<{ sums: Record<string, number> | null }>(
-            `SELECT json_object_agg(name, sum) AS sums FROM (SELECT name, sum(value) FROM tallies WHERE owner LIKE 'platform:%' GROUP BY name) t`,
-        );
-        const {
-            payment = 0,
-            delivery = 0,
-            disbursements = 0,
-            problems = 0,
-            received = 0,
-            held = 0,
-            due = 0,
-            sent = 0,
-        } = sums ?? {};
-        return {
-            counts: { payment, delivery, disbursements, problems },
-            totals: { received, held, due, sent },
-            holidaysMissingFor: await yearWithoutHolidays(sql, now),
-        };
-    },
-
+    "GET /admin/queue": summariseQueue,
     "GET /admin/contracts.csv": ({ sql, now }) => ({
         filename: `contracts-${seoulDay(now)}.csv`,
         content: exportContracts(sql),

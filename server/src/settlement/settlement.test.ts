@@ -170,6 +170,34 @@ test("a deposit cannot be reversed once the seller has acted on it, or it has be
     expect(await reverse(id, 200_000)).toMatchObject({ code: "already_refunded" });
 });
 
+test("one operator at a time gets the account for a transfer, and taking over names the other", async () => {
+    const { operator, id: contractId, contract } = await market.trade("settled");
+    const [colleague, [{ id }]] = [await market.addOperator("colleague@example.com"), await owed(contractId)];
+    const take = (person, takeOverFrom) => person.attempt("POST /admin/disbursements/:id/take", { id, takeOverFrom });
+    const outcomes = await Promise.all([take(operator), take(colleague)]);
+    expect(outcomes.map(({ answer, code }) => answer?.bankAccount ?? code).sort()).toEqual(["110234567890", "taken"]);
+    const [first, second] = outcomes[0].answer ? [operator, colleague] : [colleague, operator];
+    expect([await take(first), await take(second, "other@example.com")]).toMatchObject([{ status: 200 }, { code: "taken" }]);
+    expect([await take(second, first.email), await take(first)]).toMatchObject([{ status: 200 }, { code: "taken" }]);
+    expect((await operator.list("GET /admin/audit-log"))[0]).toMatchObject({
+        operator: second.email,
+        subject: contract.paymentRef,
+        input: { takeOverFrom: first.email },
+    });
+    await second.call("POST /admin/disbursements/:id/sent", { id });
+    expect(await take(second)).toMatchObject({ code: "already_sent" });
+});
+
+test("a deposit is not reversed while a colleague is sending it back", async () => {
+    const { id } = await market.trade("paid");
+    await deposit(id, 777);
+    const [colleague, [refund]] = [await market.addOperator("sender@example.com"), await owed(id)];
+    await colleague.call("POST /admin/disbursements/:id/take", { id: refund.id });
+    expect(await reverse(id, 777)).toMatchObject({ code: "taken" });
+    await market.operator.call("POST /admin/disbursements/:id/take", { id: refund.id, takeOverFrom: colleague.email });
+    expect(await reverse(id, 777)).toMatchObject({ answer: { refundDue: 0 } });
+});
+
 test("the trail says who did what", async () => {
     const { operator, id } = await market.trade("settled");
     const trail = (await operator.list("GET /admin/contracts/:id/trail", { id, limit: 3 })).reverse();
