@@ -1,5 +1,6 @@
 import { listenForPushes } from "@/services/push";
 import { onSignOut } from "@/services/session";
+import { forgetSharedFiles } from "@/services/share-file";
 import { stayConnected } from "@/services/stay-connected";
 import { applyEvents } from "./apply-events";
 import { forgetWritingOf, runOutbox } from "./outbox";
@@ -11,6 +12,7 @@ export function startServices(): void {
     applyEvents();
     runOutbox();
     onSignOut(forgetWritingOf);
+    onSignOut(forgetSharedFiles);
     listenForPushes();
     stayConnected();
 }

@@ -1,11 +1,12 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { onSignOut } from "./session";
 
 const folder = (): Directory => new Directory(Paths.cache, "shared");
 
-// The receiving app may read a file after the share sheet has closed, so files stay until sign-out.
-onSignOut(() => folder().exists && folder().delete());
+/** The receiving app may read a file after the share sheet has closed, so files stay until sign-out. */
+export function forgetSharedFiles(): void {
+    if (folder().exists) folder().delete();
+}
 
 export async function shareFile(name: string, mimeType: string, bytes: ArrayBuffer): Promise<void> {
     const file = new File(folder(), name);

@@ -3,3 +3,6 @@ export async function shareFile(name: string, mimeType: string, bytes: ArrayBuff
     Object.assign(document.createElement("a"), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+// A download belongs to the person.
+export function forgetSharedFiles(): void {}

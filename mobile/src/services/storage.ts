@@ -1,7 +1,7 @@
 import * as SecureStore from "expo-secure-store";
-import { createMMKV, type MMKV } from "react-native-mmkv";
+import { createMMKV, deleteMMKV, type MMKV } from "react-native-mmkv";
 
-export interface Shelf {
+interface Shelf {
     getString: (key: string) => string | undefined;
     set: (key: string, value: string) => void;
 }
@@ -14,15 +14,19 @@ export const vault: Shelf = {
     set: (key, value) => SecureStore.setItem(key, value, THIS_DEVICE),
 };
 
-function openEncrypted(id: string): MMKV {
+function newStorageKey(): string {
+    // An iPhone restored from a backup has these files without their key.
+    for (const id of ["cache", "device"]) deleteMMKV(id);
     // 24 bytes make the 32 characters that MMKV takes for AES-256.
-    if (!vault.getString("storage-key"))
-        vault.set("storage-key", btoa(String.fromCharCode(...crypto.getRandomValues(new Uint8Array(24)))));
-    return createMMKV({ id, encryptionKey: vault.getString("storage-key"), encryptionType: "AES-256" });
+    const key = btoa(String.fromCharCode(...crypto.getRandomValues(new Uint8Array(24))));
+    vault.set("storage-key", key);
+    return key;
 }
 
+const encryptionKey = vault.getString("storage-key") ?? newStorageKey();
+const openEncrypted = (id: string): MMKV => createMMKV({ id, encryptionKey, encryptionType: "AES-256" });
+
 /** Copies of server data. */
-export const cacheShelf: Shelf & Pick<MMKV, "getAllKeys" | "clearAll"> & { remove: (key: string) => void } =
-    openEncrypted("cache");
+export const cacheShelf: Shelf & Pick<MMKV, "clearAll"> & { remove: (key: string) => void } = openEncrypted("cache");
 /** What exists nowhere else: preferences, drafts and unsent messages. */
 export const deviceShelf = openEncrypted("device");
