@@ -27,7 +27,9 @@ test("a newcomer signs up, is rejected, resubmits, and sells without signing in 
         "Par value": "500원",
         "Tick size": "50",
     });
+    await desk.tap("Close", "Keep editing");
     await desk.confirm("Save");
+    await expect(desk.role("tab", /^Investors \d+ waiting$/)).toBeVisible();
     await desk.tab("Investors");
     await desk.row("정새봄");
     await desk.tap("Reject");
@@ -35,6 +37,8 @@ test("a newcomer signs up, is rejected, resubmits, and sells without signing in 
     await desk.confirm("Reject");
     await phone.sees("The account is someone else's");
     await phone.tap("Enter your details");
+    await phone.fill({ "Account number": "110234562222" });
+    await phone.tap("Submit for verification", "Correct your details");
     await phone.fill({ "Account number": "110234561111" });
     await phone.tap("Submit for verification");
     await desk.sees("********1111");
@@ -53,14 +57,19 @@ test("a newcomer signs up, is rejected, resubmits, and sells without signing in 
     await phone.fill({ "Price per share": "5,050", Shares: "100" });
     await phone.tap("7 days", "Place Order");
     await phone.sees("100 left at ₩5,050");
+    await desk.go("/operator/log");
+    await desk.sees("Set a holding · 정새봄 · 새봄테크", "Shares: 1,000");
 });
 
-test("the tail of an order can trade", async ({ market, open }) => {
-    const { buyer, company } = await market.trade("awaiting_confirmation", { quantity: 100, minLot: 30, lot: 80 });
+test("the tail of an order can trade, and the book then leads back to that thread", async ({ market, open }) => {
+    const { seller, buyer, company } = await market.trade("awaiting_confirmation", { quantity: 100, minLot: 30, lot: 80 });
     const phone = await open(buyer, `/companies/${company.id}`);
     await phone.tap("Propose");
     await phone.confirm("Send proposal");
     await phone.sees("You offer to buy", "20 × ₩20,000");
+    await phone.tap("Back", "Talk");
+    await phone.sees("You offer to buy");
+    await (await open(seller, "/")).sees("100 × ₩20,000 · Remaining 20");
 });
 
 test("when the reply to a write is lost, Retry gives the first result", async ({ market, open }) => {
@@ -137,6 +146,20 @@ test("a server fault while refreshing signs nobody out, and Home and Talk paint 
     }
 });
 
+test("Home needs one request, and Skia is not loaded without a chart", async ({ market, open }) => {
+    const { seller, company } = await market.trade("settled");
+    await seller.call("PUT /me/watches/:companyId", { companyId: company.id });
+    const [phone, asked] = [await open(seller), []];
+    phone.page.on("request", request => asked.push(request.url()));
+    await phone.page.route(
+        url => !/^\/(app|me\/home)/.test(url.pathname),
+        () => undefined,
+    );
+    await phone.go("/");
+    await phone.sees("Filled", "The trade is settled", /^₩20,000$/);
+    expect(asked.filter(url => /canvaskit|PriceLine/.test(url))).toEqual([]);
+});
+
 test("language, theme and notification settings take effect", async ({ market, open }) => {
     const investor = await market.investor();
     const phone = await open(investor, "/settings");
@@ -144,5 +167,8 @@ test("language, theme and notification settings take effect", async ({ market, o
     await phone.choose("Light");
     await phone.choose("한국어");
     await expect(phone.role("heading", "설정")).toHaveCSS("color", "rgb(3, 3, 3)");
+    await phone.choose("시스템");
+    await phone.page.emulateMedia({ colorScheme: "dark" });
+    await expect(phone.role("heading", "설정")).toHaveCSS("color", "rgb(255, 255, 255)");
     await expect.poll(() => investor.call("GET /me")).toMatchObject({ language: "ko", mutedTopics: ["messages"] });
 });

@@ -40,10 +40,27 @@ test("when the server is down across a deadline, reports still count and refunds
     expect(await seller.contract(reported)).toMatchObject({ state: "paid" });
     const [desk, card] = await findInQueue(open, operator, contract);
     await desk.choose("Pay out");
-    await card.getByRole("button", { name: "Reveal the account" }).click();
+    await card.getByRole("button", { name: "Make this transfer" }).click();
     await desk.sees("110234567890");
     await desk.confirm("Mark as sent");
     await phone.sees("Refund sent");
+});
+
+test("a transfer that one operator has begun shows to the other, who must take it over", async ({ market, open }) => {
+    const { operator, contract } = await market.trade("settled");
+    const [first] = await findInQueue(open, operator, contract);
+    const [second, card] = await findInQueue(open, await market.addOperator("colleague@example.com"), contract);
+    for (const desk of [first, second]) await desk.choose("Pay out");
+    await first.page.getByTestId(contract.paymentRef).getByRole("button", { name: "Make this transfer" }).click();
+    await expect(card).toContainText(`${operator.email} is making this transfer`);
+    await card.getByRole("button", { name: "Take over" }).click();
+    await second.tap("Take over");
+    await second.sees("110234567890");
+    await second.confirm("Mark as sent");
+    await first.tap("Mark as sent");
+    await first.sees("This has already been marked sent");
+    await second.go("/operator/log");
+    await second.sees(`Mark as sent · ${contract.paymentRef}`, `Take over: ${operator.email}`);
 });
 
 test("a window that spans a holiday counts only business days", async ({ market, open }) => {

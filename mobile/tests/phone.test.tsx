@@ -1,7 +1,11 @@
 import { plot } from "@/components/Company/plot";
-import { act, waitFor } from "@testing-library/react-native";
+import { signOut } from "@/services/sign-in";
+import { act, userEvent, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
 import * as Notifications from "expo-notifications";
 import * as SecureStore from "expo-secure-store";
+import { shareAsync } from "expo-sharing";
+import { Keyboard, Modal } from "react-native";
 import { PASSWORD } from "../../testing/person";
 import { market, openApp, sees, tap, type } from "./app";
 
@@ -33,6 +37,32 @@ test("with notifications denied, My shows a hint and badges still work; signing 
     await sees("Unlisted");
     expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
     expect(SecureStore.getItem("tokens")).toBe("");
+});
+
+test("the agreement is shared as a PDF file, which is deleted on signing out", async () => {
+    const { buyer, contract } = await market.trade("awaiting_settlement");
+    await openApp(buyer, `/contracts/${contract.id}/agreement`);
+    await tap(/PDF/);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.any(String), { mimeType: "application/pdf" }));
+    const file = new File(shareAsync.mock.calls[0][0]);
+    expect([file.name, (await file.text()).slice(0, 5)]).toEqual([`agreement-${contract.paymentRef}.pdf`, "%PDF-"]);
+    act(signOut);
+    expect(file.exists).toBe(false);
+});
+
+test("a dialog puts the keyboard away, and Back asks before it discards what was typed", async () => {
+    const { buyer, id } = await market.trade("awaiting_settlement");
+    const [app, putAway] = [await openApp(buyer, `/contracts/${id}`), jest.spyOn(Keyboard, "dismiss")];
+    const pressBack = () => act(() => app.UNSAFE_getByType(Modal).props.onRequestClose());
+    await tap("Problem");
+    expect(putAway).toHaveBeenCalled();
+    await userEvent.type(await app.findByLabelText("What happened?"), "Late");
+    pressBack();
+    await tap("Keep editing");
+    expect(app.getByLabelText("What happened?")).toHaveDisplayValue("Late");
+    pressBack();
+    await tap("Discard");
+    expect(app.queryByLabelText("What happened?")).toBeNull();
 });
 
 test("the chart places 0, 1 and 10,000 points within its frame", () => {

@@ -9,12 +9,12 @@ const useStyles = themed(palette => ({
     badge: { minWidth: 19, paddingHorizontal: 5, paddingVertical: 2, borderRadius: 99, backgroundColor: palette.accent },
 }));
 
-export function Badge({ count }: { count?: number }): ReactNode {
+export function Badge({ count, of = "unread" }: { count?: number; of?: "unread" | "waiting" }): ReactNode {
     const styles = useStyles();
     const words = useWords(generalWords);
     if (!count) return null;
     return (
-        <View role="img" aria-label={words.unread(count)} style={styles.badge}>
+        <View role="img" aria-label={words[of](count)} style={styles.badge}>
             <Type size="tiny" tone="onAccent" centred>
                 {count > 99 ? "99+" : count}
             </Type>

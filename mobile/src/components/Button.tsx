@@ -21,7 +21,7 @@ const useStyles = themed(palette => ({
     grow: { flexGrow: 1 },
 }));
 
-export interface ButtonProps {
+interface ButtonProps {
     label: string;
     onPress: () => unknown;
     icon?: IconName;

@@ -1,11 +1,15 @@
-import { dismiss } from "@/services/overlay";
+import { askToDismiss, dismiss, useOverlay } from "@/services/overlay";
 import { useWords } from "@/services/preferences";
 import { cardSurface, themed } from "@/theme/theme";
 import { generalWords } from "@/words/general";
 import type { PropsWithChildren, ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Band } from "./Band";
+import { Button } from "./Button";
+import { Buttons } from "./Buttons";
 import { IconButton } from "./IconButton";
+import { Note } from "./Note";
 import { Row } from "./Row";
 import { Scroll } from "./Scroll";
 import { Type } from "./Type";
@@ -26,6 +30,8 @@ const useStyles = themed(palette => ({
 /** A tap outside does not close it, so that nothing typed is lost by accident. */
 export function Dialog({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
     const styles = useStyles();
+    const words = useWords(generalWords);
+    const isAsking = useOverlay(overlay => overlay.isAsking);
     const { top, bottom } = useSafeAreaInsets();
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
@@ -34,8 +40,17 @@ export function Dialog({ title, children }: PropsWithChildren<{ title: string }>
                     <Type size="figure" role="heading" fill>
                         {title}
                     </Type>
-                    <IconButton icon="xmark" label={useWords(generalWords).close} onPress={dismiss} />
+                    <IconButton icon="xmark" label={words.close} onPress={askToDismiss} />
                 </Row>
+                {isAsking && (
+                    <Band at="top">
+                        <Note tone="danger" text={words.discardTyping} />
+                        <Buttons>
+                            <Button grow danger label={words.discard} onPress={dismiss} />
+                            <Button grow label={words.keepTyping} onPress={askToDismiss} />
+                        </Buttons>
+                    </Band>
+                )}
                 <Scroll>{children}</Scroll>
             </View>
         </KeyboardAvoidingView>

@@ -6,13 +6,21 @@ import { Text } from "react-native";
 
 export type IconName = keyof typeof glyphs;
 
-export function Icon({ name, size = 16, tone = "muted" }: { name: IconName; size?: number; tone?: Tone }): ReactNode {
+interface Props {
+    name: IconName;
+    size?: number;
+    tone?: Tone;
+    /** Only a few icons have this form. */
+    outline?: boolean;
+}
+
+export function Icon({ name, size = 16, tone = "muted", outline }: Props): ReactNode {
     return (
         <Text
             aria-hidden
             selectable={false}
             allowFontScaling={false}
-            style={{ fontFamily: "Icons", fontSize: size, color: usePalette()[tone] }}
+            style={{ fontFamily: outline ? "OutlineIcons" : "Icons", fontSize: size, color: usePalette()[tone] }}
         >
             {String.fromCodePoint(glyphs[name])}
         </Text>

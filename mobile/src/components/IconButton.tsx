@@ -11,13 +11,14 @@ interface Props {
     label: string;
     onPress: () => unknown;
     tone?: Tone;
+    outline?: boolean;
     disabled?: boolean;
 }
 
-export function IconButton({ icon, label, tone, ...props }: Props): ReactNode {
+export function IconButton({ icon, label, tone, outline, ...props }: Props): ReactNode {
     return (
         <Tappable aria-label={label} style={styles.button} {...props}>
-            <Icon name={icon} tone={tone} size={19} />
+            <Icon name={icon} tone={tone} outline={outline} size={19} />
         </Tappable>
     );
 }

@@ -1,4 +1,4 @@
-import { dismiss, useOverlay } from "@/services/overlay";
+import { askToDismiss, dismiss, useOverlay } from "@/services/overlay";
 import { useWords } from "@/services/preferences";
 import { themed } from "@/theme/theme";
 import { generalWords } from "@/words/general";
@@ -14,12 +14,19 @@ const useStyles = themed(palette => ({ scrim: { flex: 1, backgroundColor: palett
 export function OverlayHost(): ReactNode {
     const styles = useStyles();
     const words = useWords(generalWords);
-    const { content, serial } = useOverlay();
+    const content = useOverlay(overlay => overlay.content);
+    const serial = useOverlay(overlay => overlay.serial);
     const pathname = usePathname();
     useEffect(dismiss, [pathname]);
     if (!content) return null;
     return (
-        <Modal aria-label={words.dialog} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismiss}>
+        <Modal
+            aria-label={words.dialog}
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            onRequestClose={askToDismiss}
+        >
             <BlurView tint="dark" intensity={30} style={StyleSheet.absoluteFill} />
             <GestureHandlerRootView key={serial} style={styles.scrim}>
                 {content}

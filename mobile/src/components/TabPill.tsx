@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Badge } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Type } from "./Type";
@@ -28,7 +27,7 @@ export interface TabSpec {
     name: string;
     label: string;
     icon: IconName;
-    badge?: number;
+    badge?: ReactNode;
 }
 
 export function TabPill({
@@ -60,9 +59,7 @@ export function TabPill({
                     <Type size="tiny" tone={place === index ? "text" : "muted"} maxFontSizeMultiplier={1.2}>
                         {label}
                     </Type>
-                    <View style={styles.badge}>
-                        <Badge count={badge} />
-                    </View>
+                    <View style={styles.badge}>{badge}</View>
                 </Tappable>
             ))}
         </View>

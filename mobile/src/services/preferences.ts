@@ -3,10 +3,8 @@ import { getLocales } from "expo-localization";
 import { create } from "zustand";
 import { deviceShelf } from "./storage";
 
-export const THEMES = ["dark", "light", "black", "system"] as const;
-
 interface Preferences {
-    theme: (typeof THEMES)[number];
+    theme: "dark" | "light" | "black" | "system";
     language: Language;
 }
 

@@ -6,6 +6,7 @@ export const FONTS: Record<string, number> = {
     "Rubik-regular": require("@expo-google-fonts/rubik/400Regular/Rubik_400Regular.ttf"),
     "Rubik-medium": require("@expo-google-fonts/rubik/500Medium/Rubik_500Medium.ttf"),
     Icons: require("@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Solid.ttf"),
+    OutlineIcons: require("@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Regular.ttf"),
     ...HANGUL_FONTS,
 };
 

@@ -1,4 +1,4 @@
-import type { Language, WriteRoute } from "@unlisted/common";
+import { formatCount, type AuditEntry, type Language, type WriteRoute } from "@unlisted/common";
 import { generalWords } from "./general";
 import { marketWords } from "./market";
 import { operatorWords } from "./operator";
@@ -29,6 +29,7 @@ export function wordAction(route: string, language: Language): string {
         "POST /admin/contracts/:id/reject-report": words.steps["reject-report"],
         "POST /admin/contracts/:id/extend": words.steps.extend,
         "POST /admin/deposits/:id/reverse": words.reverse,
+        "POST /admin/disbursements/:id/take": words.take,
         "POST /admin/disbursements/:id/sent": words.markSent,
         "POST /admin/statements/preview": statementWords[language].preview,
         "POST /admin/statements": statementWords[language].title,
@@ -36,4 +37,28 @@ export function wordAction(route: string, language: Language): string {
         "POST /admin/negotiations/:id/transcript": words.readThread,
     } satisfies Record<WriteRoute & `${string} /admin/${string}`, string>;
     return names[route] ?? route;
+}
+
+/** What the operator entered, under the labels of its form. Ids and checks against stale screens are left out. */
+export function wordInput(input: AuditEntry["input"], language: Language): string[] {
+    const { name, title, body, amount, depositor, businessDays, date, takeOver, recordedBefore } = operatorWords[language];
+    const { sector, founded, employees, shareClass, parValue, tickSize } = marketWords[language];
+    const { quantity, reason } = generalWords[language];
+    const labels = {
+        ...{ date, name, sector, founded, employees, shareClass, parValue, tickSize, title, body },
+        ...{
+            expectedQuantity: recordedBefore,
+            quantity,
+            amount,
+            depositorName: depositor,
+            businessDays,
+            takeOverFrom: takeOver,
+            reason,
+        },
+    };
+    return Object.entries(labels).flatMap(([field, label]) => {
+        const value = input[field];
+        if (value === undefined || value === null) return [];
+        return `${label}: ${typeof value === "number" && field !== "founded" ? formatCount(value) : String(value)}`;
+    });
 }

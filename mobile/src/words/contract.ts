@@ -22,6 +22,10 @@ export const contractWords = bilingual(
                 "You reported the payment in time, so the contract will not time out meanwhile.",
             ],
             awaitPayment: ["Do not transfer the shares yet", "You will be told here once the buyer's payment is held."],
+            awaitPaymentCheck: [
+                "Do not transfer the shares yet",
+                "The buyer reports the payment sent. Wait here until the operator has seen it arrive.",
+            ],
             deliver: [
                 "Your turn: send the shares",
                 "The buyer's payment is held, and is paid out to you once the shares arrive.",
@@ -116,6 +120,10 @@ export const contractWords = bilingual(
             pay: ["내 차례: 대금 송금", "본인 명의 계좌에서 보내 주세요. 나누어 보내도 합산됩니다."],
             paymentReported: ["운영자가 확인 중입니다", "기한 안에 송금을 알렸으므로 확인 중에는 계약이 만료되지 않습니다."],
             awaitPayment: ["아직 주식을 이전하지 마세요", "매수인의 대금이 보관되면 여기에서 알려 드립니다."],
+            awaitPaymentCheck: [
+                "아직 주식을 이전하지 마세요",
+                "매수인이 송금했다고 알렸습니다. 운영자가 입금을 확인할 때까지 기다려 주세요.",
+            ],
             deliver: ["내 차례: 주식 이전", "매수인의 대금을 보관 중이며, 주식이 이전되면 지급합니다."],
             sharesReported: ["운영자가 확인 중입니다", "기한 안에 이전을 알렸으므로 확인 중에는 계약이 만료되지 않습니다."],
             awaitCheck: ["운영자가 확인 중입니다", "매도인이 주식을 이전했다고 알렸습니다. 확인될 때까지 대금은 보관됩니다."],

@@ -27,7 +27,7 @@ const FAIL_REASONS = bilingual(
 );
 
 /** Any other reason is an operator's own words. */
-export function wordFailure(reason: string, language: Language): string {
+function wordFailure(reason: string, language: Language): string {
     return FAIL_REASONS[language].get(reason) ?? reason;
 }
 

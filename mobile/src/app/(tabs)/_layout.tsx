@@ -1,3 +1,4 @@
+import { Badge } from "@/components/Badge";
 import { FloatingTabs } from "@/components/FloatingTabs";
 import { useList, useRead } from "@/data/reads";
 import { useWords } from "@/services/preferences";
@@ -15,7 +16,7 @@ export default function InvestorTabs(): ReactNode {
                 { name: "index", label: tabs.home, icon: "house" },
                 { name: "market", label: tabs.market, icon: "chart-line" },
                 { name: "orders", label: tabs.orders, icon: "list-ul" },
-                { name: "talk", label: tabs.talk, icon: "comments", badge: home?.unread },
+                { name: "talk", label: tabs.talk, icon: "comments", badge: <Badge count={home?.unread} /> },
                 { name: "my", label: tabs.my, icon: "user" },
             ]}
         />

@@ -1,3 +1,4 @@
+import { ToMarket } from "@/components/Market/ToMarket";
 import { PagedList } from "@/components/PagedList";
 import { Panel } from "@/components/Panel";
 import { Segments } from "@/components/Segments";
@@ -26,7 +27,7 @@ export default function TalkScreen(): ReactNode {
             <TabHeading icon="comments" title={general.tabs.talk}>
                 <Segments label={general.show} options={general.phases} counts={{ ended }} value={phase} onChange={setPhase} />
             </TabHeading>
-            <PagedList from={threads} empty={words.none[phase]}>
+            <PagedList from={threads} empty={words.none[phase]} emptyAction={phase === "active" && <ToMarket />}>
                 {thread => <ThreadRow card thread={thread} />}
             </PagedList>
         </Panel>

@@ -4,17 +4,10 @@ import { PagedList } from "@/components/PagedList";
 import { Panel } from "@/components/Panel";
 import { useList } from "@/data/reads";
 import { useLanguage, useWords } from "@/services/preferences";
-import { wordAction } from "@/words/actions";
+import { wordAction, wordInput } from "@/words/actions";
 import { operatorWords } from "@/words/operator";
-import { seoulTimestamp, type AuditEntry } from "@unlisted/common";
+import { seoulTimestamp } from "@unlisted/common";
 import type { ReactNode } from "react";
-
-function describe({ operator, at, input }: AuditEntry): string {
-    const values = Object.entries(input).map(
-        ([name, value]) => `${name}: ${Array.isArray(value) ? value.length : String(value)}`,
-    );
-    return [`${operator} · ${seoulTimestamp(at)}`, ...values].join("\n");
-}
 
 export default function LogScreen(): ReactNode {
     const language = useLanguage();
@@ -23,7 +16,13 @@ export default function LogScreen(): ReactNode {
         <Panel>
             <BackHeading title={words.log} />
             <PagedList from={useList("GET /admin/audit-log", {})} empty={words.nothing}>
-                {entry => <ListRow card title={wordAction(entry.action, language)} detail={describe(entry)} />}
+                {({ action, subject, operator, at, input }) => (
+                    <ListRow
+                        card
+                        title={[wordAction(action, language), subject].filter(Boolean).join(" · ")}
+                        detail={[`${operator} · ${seoulTimestamp(at)}`, ...wordInput(input, language)].join("\n")}
+                    />
+                )}
             </PagedList>
         </Panel>
     );

@@ -20,7 +20,11 @@ export function VerificationNotice(): ReactNode {
                 title={words.verification[verification]}
                 detail={rejectionReason ?? (legalName ? words.beingChecked : words.needsDetails)}
             />
-            {isMyTurn && <Button primary label={words.enterDetails} onPress={() => router.navigate("/verify")} />}
+            <Button
+                primary={isMyTurn}
+                label={isMyTurn ? words.enterDetails : words.correctDetails}
+                onPress={() => router.navigate("/verify")}
+            />
         </Card>
     );
 }

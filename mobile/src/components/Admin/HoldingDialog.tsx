@@ -33,7 +33,7 @@ export function HoldingDialog({ investor, company }: { investor: User; company: 
             facts={{
                 [words.name]: investor.legalName ?? investor.email,
                 [general.company]: company.name,
-                [words.recordedNow]: formatCount(expectedQuantity),
+                [words.recordedBefore]: formatCount(expectedQuantity),
             }}
             fields={{
                 quantity: { label: general.quantity, read: fields.holding, kind: "number" },

@@ -11,15 +11,13 @@ import { IdentityCard } from "../Account/IdentityCard";
 import { BackHeading } from "../BackHeading";
 import { Button } from "../Button";
 import { Buttons } from "../Buttons";
-import { CopyRow } from "../CopyRow";
-import { Dialog } from "../Dialog";
 import { WriteDialog } from "../Form/WriteDialog";
 import { Group } from "../Group";
 import { Note } from "../Note";
 import { Picker } from "../Picker";
-import { RevealButton } from "../Queue/RevealButton";
 import { Scroll } from "../Scroll";
 import { HoldingDialog } from "./HoldingDialog";
+import { RevealButton } from "./RevealButton";
 
 export function InvestorFile({ investor }: { investor: User }): ReactNode {
     const { id, verification, legalName, revision: expectedRevision } = investor;
@@ -66,15 +64,7 @@ export function InvestorFile({ investor }: { investor: User }): ReactNode {
             <Scroll>
                 {identity}
                 {investor.rejectionReason && <Note text={investor.rejectionReason} />}
-                {legalName && (
-                    <RevealButton userId={id}>
-                        {({ bankName, bankAccount }) => (
-                            <Dialog title={legalName}>
-                                <CopyRow large label={bankName} value={bankAccount} />
-                            </Dialog>
-                        )}
-                    </RevealButton>
-                )}
+                {legalName && <RevealButton id={id} legalName={legalName} />}
                 <Buttons>
                     {verification !== "rejected" && (
                         <Button grow writes danger label={words.reject} onPress={() => present(rejecting)} />

@@ -1,9 +1,11 @@
 import { useList } from "@/data/reads";
 import { present } from "@/services/overlay";
 import { useWords } from "@/services/preferences";
+import { generalWords } from "@/words/general";
 import { marketWords } from "@/words/market";
 import { talkWords } from "@/words/talk";
 import { oppositeSide, type BookRow, type Side } from "@unlisted/common";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ifVerified } from "../Account/VerificationNotice";
 import { Button } from "../Button";
@@ -14,6 +16,7 @@ import { ProposalSheet } from "../Proposal/ProposalSheet";
 import { SideAndTerms } from "../SideAndTerms";
 
 export function BookSide({ companyId, side }: { companyId: string; side: Side }): ReactNode {
+    const { tabs } = useWords(generalWords);
     const words = useWords(marketWords);
     const talk = useWords(talkWords);
     const book = useList("GET /companies/:id/book", { id: companyId, side, limit: 10 });
@@ -40,6 +43,8 @@ export function BookSide({ companyId, side }: { companyId: string; side: Side })
                 >
                     {order.isMine ? (
                         <Chip label={words.mine} />
+                    ) : order.myNegotiationId ? (
+                        <Button label={tabs.talk} onPress={() => router.navigate(`/talk/${order.myNegotiationId}`)} />
                     ) : (
                         <Button
                             writes

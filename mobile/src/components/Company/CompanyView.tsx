@@ -33,6 +33,7 @@ export function CompanyView({ company }: { company: Company }): ReactNode {
                 corner={
                     <IconButton
                         icon="star"
+                        outline={!isWatched}
                         tone={isWatched ? "turn" : "muted"}
                         label={isWatched ? words.unwatch : words.watch}
                         disabled={isOffline}

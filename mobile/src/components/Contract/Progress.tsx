@@ -12,7 +12,7 @@ import { Type } from "../Type";
 const MARKS = {
     done: { name: "circle-check", tone: "done" },
     now: { name: "circle-dot", tone: "turn" },
-    later: { name: "circle-minus", tone: "muted" },
+    later: { name: "circle", tone: "muted", outline: true },
 } as const;
 
 export function Progress({ contract }: { contract: Contract }): ReactNode {

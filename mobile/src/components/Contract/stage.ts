@@ -16,8 +16,10 @@ export function partyOf(contract: Contract, userId: string): Party {
 export function stageOf({ contract, party }: PartyView): Stage {
     const isMyTurn = partiesToAct(contract).includes(party);
     if (contract.state === "awaiting_confirmation") return isMyTurn ? "confirm" : "awaitConfirmation";
-    if (contract.state === "awaiting_settlement")
-        return party === "seller" ? "awaitPayment" : isMyTurn ? "pay" : "paymentReported";
+    if (contract.state === "awaiting_settlement") {
+        if (party === "buyer") return isMyTurn ? "pay" : "paymentReported";
+        return awaitsOperator(contract) ? "awaitPaymentCheck" : "awaitPayment";
+    }
     if (party === "seller") return isMyTurn ? "deliver" : "sharesReported";
     return awaitsOperator(contract) ? "awaitCheck" : "awaitShares";
 }

@@ -1,4 +1,4 @@
-import { dismiss } from "@/services/overlay";
+import { dismiss, useOverlay } from "@/services/overlay";
 import type { RouteAnswer, WriteRoute } from "@unlisted/common";
 import type { PropsWithChildren, ReactNode } from "react";
 import { Card } from "../Card";
@@ -38,7 +38,7 @@ export function WriteDialog<Name extends WriteRoute, Fields extends Specs>({
             )}
             {children}
             {explanation !== undefined && <Type tone="muted">{explanation}</Type>}
-            <WriteForm {...form} onDone={finish} />
+            <WriteForm {...form} onType={() => useOverlay.setState({ hasTyping: true, isAsking: false })} onDone={finish} />
         </Dialog>
     );
 }

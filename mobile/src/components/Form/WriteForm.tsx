@@ -19,6 +19,7 @@ export interface WriteFormProps<Name extends WriteRoute, Fields extends Specs> e
     warn?: (typed: Record<keyof Fields, string>) => string | undefined;
     /** Why the form cannot be sent. */
     blocked?: string;
+    onType?: () => void;
 }
 
 /** Fields declared as data, and the button that sends them to a route. */
@@ -29,6 +30,7 @@ export function WriteForm<Name extends WriteRoute, Fields extends Specs>({
     action,
     warn,
     blocked,
+    onType,
     onDone,
 }: WriteFormProps<Name, Fields>): ReactNode {
     const words = useWords(generalWords);
@@ -42,7 +44,7 @@ export function WriteForm<Name extends WriteRoute, Fields extends Specs>({
     return (
         <>
             {Object.keys(fields ?? {}).map(name => (
-                <Field key={name} {...form.field(name)} onSubmitEditing={send} />
+                <Field key={name} {...form.field(name)} onChange={onType} onSubmitEditing={send} />
             ))}
             {[warning, obstacle].map(text => text !== undefined && <Note key={text} tone="turn" text={text} />)}
             {form.refusal && <Note tone="danger" text={form.refusal.detail} />}

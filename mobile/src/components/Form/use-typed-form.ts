@@ -15,7 +15,7 @@ export type Specs = Record<string, FieldSpec>;
 export type Typed = Record<string, string>;
 export type ValuesOf<Fields extends Specs> = { [Name in keyof Fields]: Exclude<ReturnType<Fields[Name]["read"]>, Refusal> };
 
-export interface TypedForm<Fields extends Specs> {
+interface TypedForm<Fields extends Specs> {
     control: Control<Typed>;
     /** The props that tie a Field to this form. */
     field: (name: keyof Fields & string) => { control: Control<Typed>; name: string; spec: FieldSpec };

@@ -30,12 +30,14 @@ export function CompanyList({
         <Panel>
             <TabHeading icon={icon} title={title}>
                 <SearchBox label={words.search} onSearch={setQuery} />
-                <Segments
-                    label={words.sector}
-                    options={Object.fromEntries(["", ...sectors].map(name => [name, name || general.all]))}
-                    value={sector}
-                    onChange={setSector}
-                />
+                {sectors.length > 0 && (
+                    <Segments
+                        label={words.sector}
+                        options={Object.fromEntries(["", ...sectors].map(name => [name, name || general.all]))}
+                        value={sector}
+                        onChange={setSector}
+                    />
+                )}
             </TabHeading>
             <PagedList from={companies} header={children} empty={words.noCompanies}>
                 {company => <CompanyRow company={company} href={`${path}/${company.id}`} />}

@@ -48,7 +48,8 @@ export function OrderForm({
     const today = seoulDay(useServerNow());
     const available = useAvailableShares(companyId);
     const [side, setSide] = useState(current?.side ?? "buy");
-    const sellable = side === "sell" && available !== undefined ? words.available(available) : undefined;
+    const sellable =
+        side === "sell" && available !== undefined ? words[current ? "moreAvailable" : "available"](available) : undefined;
     const form = useTypedForm(
         {
             price: usePriceField(tickSize, current?.price ?? company.lastPrice),

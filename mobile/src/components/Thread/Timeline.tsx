@@ -6,7 +6,7 @@ import { GAP } from "@/theme/theme";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { Message, Negotiation } from "@unlisted/common";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import { ScrollView, StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent, type ScrollViewProps } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Shortcuts } from "./Shortcuts";
 import { toTimelineRows, type TimelineRow } from "./timeline-rows";
@@ -19,6 +19,8 @@ const KEEP_PLACE = { startRenderingFromBottom: true, autoscrollToBottomThreshold
 const styles = StyleSheet.create({ content: { paddingHorizontal: GAP, paddingBottom: 6 } });
 
 const renderRow = ({ item }: { item: TimelineRow }): ReactElement => <TimelineItem {...item} />;
+// FlashList makes its scroller an Animated one. Its default already is, and both layers redraw for each row that it recycles.
+const renderScroller = (props: ScrollViewProps): ReactElement => <ScrollView {...props} scrollEventThrottle={1} />;
 
 export function Timeline({ thread, messages }: { thread: Negotiation; messages: Message[] }): ReactNode {
     const { id, theirReadSeq } = thread;
@@ -55,9 +57,7 @@ export function Timeline({ thread, messages }: { thread: Negotiation; messages: 
                 maintainVisibleContentPosition={KEEP_PLACE}
                 onStartReached={() => void loadEarlier(id).catch(() => undefined)}
                 onStartReachedThreshold={1}
-                // FlashList makes its scroller an Animated one, and by default does so twice, on every row that it recycles.
-                renderScrollComponent={ScrollView}
-                scrollEventThrottle={1}
+                renderScrollComponent={renderScroller}
                 onScroll={followScroll}
                 keyboardShouldPersistTaps="handled"
                 tabIndex={0}

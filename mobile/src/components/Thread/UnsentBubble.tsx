@@ -25,7 +25,7 @@ export function UnsentBubble({ unsent }: { unsent: Unsent }): ReactNode {
             </Bubble>
             {failure && (
                 <Row style={styles.choices}>
-                    <Button label={words.discard} onPress={() => discardUnsent(unsent)} />
+                    <Button label={general.discard} onPress={() => discardUnsent(unsent)} />
                     <Button writes label={general.retry} onPress={() => sendText(unsent)} />
                 </Row>
             )}
