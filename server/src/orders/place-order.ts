@@ -10,7 +10,7 @@ import { addOrder, companySuspended } from "./orders";
 
 export async function placeOrder(command: SignedCommand, terms: RouteValues<"POST /orders">): Promise<Order> {
     const { sql, caller } = command;
-    await sql.rows(`SELECT ${companyLock("$1", "shared")}`, [terms.companyId]);
+    sql.sendAhead(`SELECT ${companyLock("$1", "shared")}`, [terms.companyId]);
     const { holding, ...company } = found(
         await sql.row<Pick<CompanyRow, "name" | "status" | "tickSize"> & { holding: HoldingRow | null }>(
             `SELECT name, status, tick_size, (SELECT to_json(h) FROM (

@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
 import pg from "pg";
 import type { Logger } from "pino";
 import { postgresOptions } from "../database/connect";
@@ -9,11 +10,11 @@ import type { Notice } from "./notices";
 const CHANNEL = "unlisted";
 // In base64 this stays under the 8,000 bytes that NOTIFY carries.
 const PIECE_BYTES = 5700;
-// Pieces count down to 0. A process that is not listed yet has no clients yet, so with none listed there is nobody to tell.
+// Pieces count down to 0.
 const TELL = `
     SELECT pg_notify('${CHANNEL}', concat_ws(' ', $1::int, last - piece, encode(substr($2, 1 + piece * ${PIECE_BYTES}, ${PIECE_BYTES}), 'base64')))
-    FROM (SELECT (length($2::bytea) - 1) / ${PIECE_BYTES} AS last) size, generate_series(0, last) piece
-    WHERE EXISTS (SELECT FROM server_processes WHERE id <> $1)`;
+    FROM (SELECT (length($2::bytea) - 1) / ${PIECE_BYTES} AS last) size, generate_series(0, last) piece`;
+const ALONE_PAUSE_MS = 50;
 
 /**
  * Carries notices between the processes that share a PostgreSQL, in batches and after commit.
@@ -23,6 +24,8 @@ export class Relay {
     private client?: pg.Client;
     private id = 0;
     private hasLostNotices = false;
+    /** Only a hint, which saves a lone process from encoding what nobody would hear. */
+    private seemsAlone = false;
     private received: Buffer[] = [];
 
     constructor(
@@ -32,6 +35,8 @@ export class Relay {
     ) {}
 
     private readonly enqueue = grouped<Notice[], void>(1000, async batches => {
+        // These notices are already committed, so a process that is still unlisted has no client that could miss them.
+        if (this.seemsAlone && (await this.isAlone())) return setTimeout(ALONE_PAUSE_MS, []);
         const sent = await this.query({
             name: "tell",
             text: TELL,
@@ -44,6 +49,15 @@ export class Relay {
     private async query(config: pg.QueryConfig): Promise<pg.QueryResult | void> {
         const { client } = this;
         return client?.query(config).catch((error: Error) => this.drop(client, error));
+    }
+
+    private async isAlone(): Promise<boolean> {
+        const others = await this.query({
+            name: "others",
+            text: "SELECT FROM server_processes WHERE id <> $1",
+            values: [this.id],
+        });
+        return (this.seemsAlone = others?.rowCount === 0);
     }
 
     private drop(client: pg.Client, err: Error): void {
@@ -93,6 +107,7 @@ export class Relay {
             text: "DELETE FROM server_processes WHERE id <> $2 AND pg_try_advisory_xact_lock($1, id)",
             values: [LOCKS.process, this.id],
         });
+        await this.isAlone();
         if (!dead?.rowCount && !this.hasLostNotices) return;
         this.hasLostNotices = false;
         this.hear({ kind: "resync" });
