@@ -1,8 +1,7 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { Person } from "../../../testing/person";
 import { newDatabase, query, startCluster } from "../../../testing/postgres-cluster";
-import { killAll, startPlatform } from "../../../testing/processes";
-
+import { killAll, ServerProcess, startPlatform } from "../../../testing/processes";
 import { startPushStandIn } from "../../../testing/push-stand-in";
 
 let cluster, expo, settings, servers, market;
@@ -23,6 +22,17 @@ test("events larger than one notification, and a sign-out, reach sockets on othe
     expect(await buyers.event("contract.updated")).toEqual(await buyer.contract({ id }));
     await buyer.send("POST /auth/sign-out", buyer.tokens);
     expect(await buyers.closed).toBe(4401);
+});
+
+test("a process that has been alone tells one that has just joined", async () => {
+    const own = await newDatabase(cluster.url);
+    const { servers, market } = await startPlatform(own);
+    const { seller, buyer, thread } = await market.trade("thread");
+    const joined = await new ServerProcess(own).start();
+    const device = await buyer.connect(joined.url);
+    const { id } = await seller.accept(thread);
+    expect(await device.event("contract.updated")).toMatchObject({ id });
+    await Promise.all([...servers, joined].map(server => server.stop()));
 });
 
 test("three sweepers expire each order once, and three couriers push it once", async () => {
