@@ -16,7 +16,13 @@ const APP = [
     "babel.config.js",
     "package.json",
 ].map(path => `mobile/${path}`);
-const PDF_FONTS = ["400Regular/NotoSansKR_400Regular.ttf", "600SemiBold/NotoSansKR_600SemiBold.ttf", "LICENSE_FONT"];
+const PDF_FONTS = [
+    "pretendard/dist/public/static/Pretendard-Regular.otf",
+    "pretendard/dist/public/static/Pretendard-SemiBold.otf",
+    "pretendard/dist/LICENSE.txt",
+    "@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf",
+    "@expo-google-fonts/noto-sans-kr/LICENSE_FONT",
+];
 const { resolve } = createRequire(new URL("../mobile/package.json", import.meta.url));
 
 export function buildServer() {
@@ -27,8 +33,7 @@ export function buildServer() {
             rmSync("server/dist/fonts", { recursive: true, force: true });
             mkdirSync("server/dist/fonts", { recursive: true });
             for (const file of readdirSync("server/dist")) if (file.endsWith(".js")) rmSync(join("server/dist", file));
-            for (const file of PDF_FONTS)
-                copyFileSync(resolve(`@expo-google-fonts/noto-sans-kr/${file}`), `server/dist/fonts/${basename(file)}`);
+            for (const file of PDF_FONTS) copyFileSync(resolve(file), `server/dist/fonts/${basename(file)}`);
             const { build } = await import("esbuild");
             const external = Object.keys(JSON.parse(readFileSync("package.json", "utf8")).dependencies);
             await build({

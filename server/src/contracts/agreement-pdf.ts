@@ -7,9 +7,10 @@ import type { ContractRow } from "./contract-rows";
 
 const MARGIN = 52;
 const VALUE_COLUMN = 175;
-// The app's own typeface has no Hanja, which legal and company names may use.
-const REGULAR = join(FONTS_DIR, "NotoSansKR_400Regular.ttf");
-const MEDIUM = join(FONTS_DIR, "NotoSansKR_600SemiBold.ttf");
+const REGULAR = join(FONTS_DIR, "Pretendard-Regular.otf");
+const MEDIUM = join(FONTS_DIR, "Pretendard-SemiBold.otf");
+// Pretendard has no Hanja, which legal and company names may use. This one lacks many accented letters.
+const WITH_HANJA = join(FONTS_DIR, "NotoSansKR_400Regular.ttf");
 
 const WORDS = bilingual(
     {
@@ -33,13 +34,14 @@ const WORDS = bilingual(
 function writeTable(pdf: PDFKit.PDFDocument, rows: { label: string; value: string }[]): void {
     for (const { label, value } of rows) {
         if (pdf.y > pdf.page.maxY() - 30) pdf.addPage();
-        const top = pdf.y + 2;
+        const top = pdf.y + 3;
         pdf.font(REGULAR, 9)
             .fillColor("#555")
             .text(label, MARGIN, top)
             .fillColor("black")
+            .font(/\p{Script=Han}/u.test(value) ? WITH_HANJA : REGULAR)
             .text(value.normalize(), VALUE_COLUMN, top);
-        pdf.y += 2;
+        pdf.y += 3;
         pdf.moveTo(MARGIN, pdf.y)
             .lineTo(pdf.page.width - MARGIN, pdf.y)
             .lineWidth(0.5)
@@ -62,7 +64,7 @@ export function renderAgreement(
         pdf.addPage().font(MEDIUM, 20).text(title, { align: "center" }).moveDown(0.6);
         writeTable(pdf, particulars);
         for (const { heading, body } of clauses) {
-            pdf.moveDown(0.6).font(MEDIUM, 10).text(heading).moveDown(0.2).font(REGULAR, 9).text(body);
+            pdf.moveDown(0.8).font(MEDIUM, 10).text(heading).moveDown(0.2).font(REGULAR, 9).text(body, { lineGap: 2 });
         }
         pdf.moveDown().font(MEDIUM, 10).text(words.record).moveDown(0.2);
         writeTable(pdf, [

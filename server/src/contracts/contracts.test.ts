@@ -68,7 +68,7 @@ test("the agreement is fixed when terms are agreed, and its PDF is real text in 
     expect(text).not.toContain("Renamed");
 });
 
-test.each(["李瑞姸", "Nguyễn Thị Hồng", "山田 さくら"])("the PDF prints the name %s", async name => {
+test.each(["李瑞姸", "Nguyễn Thị Hồng", "山田 さくら", "Łukasz Dvořák"])("the PDF prints the name %s", async name => {
     const { buyer, id } = await market.trade("awaiting_settlement", { buyer: await market.investor(name) });
     const { text } = await extractText(new Uint8Array(await buyer.call("GET /contracts/:id/agreement.pdf", { id })));
     expect(text).toEqual([expect.stringContaining(name), expect.stringContaining(name)]);
