@@ -56,3 +56,18 @@ test("data moves whole from the embedded database to PostgreSQL under a new key,
     await unlisted(["audit"], untouched);
     expect(await query(postgres.DATABASE_URL, GUARDS)).toEqual(await query(untouched.DATABASE_URL, GUARDS));
 });
+
+test("data larger than the process's memory is saved and restored", { timeout: 120_000 }, async () => {
+    const [from, to, file] = [await emptyDatabase(), await emptyDatabase(), join(scratchFolder(), "backup")];
+    await (await startPlatform(from)).servers[0].stop();
+    await query(
+        from.DATABASE_URL,
+        `INSERT INTO operator_actions (id, operator_id, action, input, at)
+         SELECT gen_random_uuid(), id, repeat('x', 2500), '{}', now() FROM users, generate_series(1, 60000)`,
+    );
+    const smallHeap = { NODE_OPTIONS: "--max-old-space-size=80" };
+    expect(await unlisted(["backup", file], { ...from, ...smallHeap })).toMatchObject({ code: 0 });
+    expect(await unlisted(["restore", file], { ...to, ...smallHeap })).toMatchObject({ code: 0 });
+    const saved = "SELECT count(*)::int FROM operator_actions WHERE length(action) = 2500";
+    expect(await query(to.DATABASE_URL, saved)).toEqual([{ count: 60_000 }]);
+});

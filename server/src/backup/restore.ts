@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs";
-import { createInterface } from "node:readline";
 import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
+import split from "split2";
 import type { Database, Sql } from "../database/database";
 import { appliedMigrations, migrate, refuseNewer } from "../database/migrate";
 import { saveKey } from "../key-file";
@@ -23,8 +23,10 @@ const SLOW_TO_KEEP_UP = `
 const damaged = (): SetupError => new SetupError("This file is not a whole backup. Nothing was restored");
 
 async function* readLines(file: string): AsyncGenerator<string, undefined> {
+    // A line is hundreds of rows, and node:readline would hold a thousand lines ahead of the database.
+    const lineByLine = split("\n", { readableHighWaterMark: 1 });
     try {
-        yield* createInterface(pipeline(createReadStream(file), createGunzip(), () => undefined));
+        yield* pipeline(createReadStream(file), createGunzip({ chunkSize: 1 << 18 }), lineByLine, () => undefined);
     } catch (error) {
         throw (error as NodeJS.ErrnoException).code?.startsWith("Z_") ? damaged() : error;
     }
