@@ -31,6 +31,7 @@ test("3. Sell reservation", async ({ market, open }) => {
         await phone.sees(outcome);
         await phone.tap("Back");
     }
+    await phone.confirm("Discard");
     await phone.tap("Back");
     await phone.tab("My");
     await phone.sees("40 available · 60 reserved");

@@ -13,7 +13,7 @@ test("a newcomer signs up, is rejected, resubmits, and sells without signing in 
         Bank: "Test Bank",
         "Account number": "110-234-567890",
     });
-    await phone.tap("Submit for verification");
+    await phone.tap("Back", "Keep editing", "Submit for verification");
     await phone.sees("An operator is checking your details");
 
     await desk.tab("Companies");
@@ -80,6 +80,23 @@ test("when the reply to a write is lost, Retry gives the first result", async ({
     await phone.tap("Place Order", "Retry");
     await phone.sees("5 left at ₩100");
     expect(await buyer.list("GET /orders")).toHaveLength(1);
+});
+
+test("Back asks before it discards a typed order, and only then", async ({ market, open }) => {
+    const { buyer, company } = await market.trade("company");
+    const phone = await open(buyer, `/companies/${company.id}`);
+    await phone.tap("Place Order", "Back", "Place Order");
+    await phone.fill({ Shares: "5" });
+    await phone.tap("Back");
+    await phone.confirm("Keep editing");
+    await expect(phone.field("Shares")).toHaveValue("5");
+    await phone.tap("Back");
+    await phone.confirm("Discard");
+    await phone.sees("For sale");
+    await phone.tap("Place Order");
+    await phone.fill({ Shares: "5" });
+    await phone.page.goBack();
+    await phone.sees("For sale");
 });
 
 test("an order's owner is told when it expires", async ({ market, open }) => {

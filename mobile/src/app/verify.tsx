@@ -1,4 +1,5 @@
 import { BackHeading } from "@/components/BackHeading";
+import { useAskBeforeLeaving } from "@/components/Form/use-ask-before-leaving";
 import { WriteForm } from "@/components/Form/WriteForm";
 import { Note } from "@/components/Note";
 import { Panel } from "@/components/Panel";
@@ -8,16 +9,18 @@ import { useWords } from "@/services/preferences";
 import { updateMe, useMe } from "@/services/session";
 import { accountWords } from "@/words/account";
 import { fields, type User } from "@unlisted/common";
-import type { ReactNode } from "react";
-
-function finish(user: User): void {
-    updateMe(user);
-    goBack();
-}
+import { useEffect, useState, type ReactNode } from "react";
 
 export default function VerifyScreen(): ReactNode {
     const words = useWords(accountWords);
     const me = useMe();
+    const [stage, setStage] = useState<"untouched" | "typed" | "sent">("untouched");
+    useAskBeforeLeaving(stage === "typed");
+    useEffect(() => void (stage === "sent" && goBack()), [stage]);
+    const finish = (user: User): void => {
+        updateMe(user);
+        setStage("sent");
+    };
     return (
         <Panel>
             <BackHeading title={words.verify} />
@@ -41,6 +44,7 @@ export default function VerifyScreen(): ReactNode {
                     input={values => values}
                     blocked={me.verification === "verified" ? words.verification.verified : undefined}
                     action={words.submit}
+                    onType={() => setStage("typed")}
                     onDone={finish}
                 />
             </Scroll>

@@ -6,8 +6,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Band } from "./Band";
-import { Button } from "./Button";
-import { Buttons } from "./Buttons";
+import { DiscardButtons } from "./DiscardButtons";
 import { IconButton } from "./IconButton";
 import { Note } from "./Note";
 import { Row } from "./Row";
@@ -45,10 +44,7 @@ export function Dialog({ title, children }: PropsWithChildren<{ title: string }>
                 {isAsking && (
                     <Band at="top">
                         <Note tone="danger" text={words.discardTyping} />
-                        <Buttons>
-                            <Button grow danger label={words.discard} onPress={dismiss} />
-                            <Button grow label={words.keepTyping} onPress={askToDismiss} />
-                        </Buttons>
+                        <DiscardButtons onDiscard={dismiss} onKeep={askToDismiss} />
                     </Band>
                 )}
                 <Scroll>{children}</Scroll>

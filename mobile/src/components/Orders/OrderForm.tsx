@@ -17,13 +17,14 @@ import {
 } from "@unlisted/common";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { BackHeading } from "../BackHeading";
 import { Band } from "../Band";
 import { Button } from "../Button";
 import { Field } from "../Form/Field";
 import { QuickPicks } from "../Form/QuickPicks";
 import { Stepper } from "../Form/Stepper";
+import { useAskBeforeLeaving } from "../Form/use-ask-before-leaving";
 import { usePriceField } from "../Form/use-price-field";
 import { optional, useTypedForm } from "../Form/use-typed-form";
 import { Note } from "../Note";
@@ -73,6 +74,7 @@ export function OrderForm({
         terms => checkOrder(terms, { side, tickSize, today, available: available ?? Infinity, current }),
     );
     const [price, quantity] = useWatch({ control: form.control, name: ["price", "quantity"] }).map(parseWholeNumber);
+    useAskBeforeLeaving(useFormState({ control: form.control }).isDirty);
     const { write, isBusy } = useWrite();
     const send = (terms: OrderTerms): void => {
         const outcomes = {
