@@ -9,7 +9,7 @@ function find(names, otherFolders = []) {
 }
 
 export const chromium = find(
-    ["chromium", "chromium-browser", "google-chrome", "Google Chrome"],
+    ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome", "Google Chrome"],
     ["/Applications/Google Chrome.app/Contents/MacOS"],
 );
 
