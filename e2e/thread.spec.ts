@@ -130,7 +130,7 @@ test("older pages load without a jump, and a new message does not pull the reade
     for (let count = 1; count <= 90; count++) await device.say(thread.id, `line ${count}.`);
     const phone = await open(seller, `/talk/${thread.id}`);
     await expect(phone.text("line 90.")).toBeInViewport();
-    const olderPage = new Promise(resolve => phone.page.route("**/messages?before=*", resolve));
+    const olderPage = new Promise(resolve => phone.page.route("**/messages?before=*", resolve, { times: 1 }));
     await phone.page.getByTestId("timeline").hover();
     await expect(async () => {
         await phone.page.mouse.wheel(0, -600);
@@ -147,6 +147,25 @@ test("older pages load without a jump, and a new message does not pull the reade
     await phone.tap("Pending: 10 × ₩20,000");
     await expect(phone.button("Accept")).toBeInViewport();
 });
+
+for (const [place, before, after] of [
+    ["at the start of a long thread", 0, 90],
+    ["in the middle of a long thread", 90, 90],
+    ["a screen back", 10, 20],
+])
+    test(`a pending proposal ${place} is announced, and one tap away`, async ({ market, open }) => {
+        const { seller, buyer, thread } = await market.trade("thread");
+        const [sellers, buyers] = [await seller.connect(), await buyer.connect()];
+        for (let count = 1; count <= before; count++) await buyers.say(thread.id, `before ${count}.`);
+        await seller.call("POST /negotiations/:id/proposals", { id: thread.id, price: 21_000, quantity: 10 });
+        for (let count = 1; count <= after; count++) await sellers.say(thread.id, `after ${count}.`);
+        const phone = await open(buyer, `/talk/${thread.id}`);
+        await phone.tap("Pending: 10 × ₩21,000");
+        await phone.lacks("Pending: 10");
+        await sellers.say(thread.id, "the newest");
+        await expect(phone.button("Go to the latest").getByRole("img")).toBeVisible();
+        await expect(phone.button("Accept")).toBeInViewport();
+    });
 
 test("after 50 cuts at random points, both screens equal the database", async ({ openThread }) => {
     const { buyer, sellers, buyers, thread } = await openThread({ viewport: { width: 390, height: 4200 } });

@@ -6,6 +6,8 @@ import type { Reading } from "./reads";
 import { fromSavedCopy } from "./saved-copies";
 
 const ROUTE = "GET /negotiations/:id/messages";
+/** Few enough to draw in one go. */
+const EARLIER_PAGE_SIZE = 20;
 const keyOf = (id: string): QueryKey => [ROUTE, { id }];
 const cached = (id: string): Message[] => cache.getQueryData<Message[]>(keyOf(id)) ?? [];
 
@@ -54,11 +56,16 @@ export function useMessages(id: string): Reading<Message[]> {
     return { data, error, refetch };
 }
 
-export async function loadEarlier(id: string): Promise<void> {
+export async function loadEarlier(id: string, limit = EARLIER_PAGE_SIZE): Promise<void> {
     const before = cached(id)[0]?.seq ?? 1;
     if (before === 1) return;
-    const { items } = await call(ROUTE, { id, before });
+    const { items } = await call(ROUTE, { id, before, limit });
     if (cached(id)[0]?.seq === before) cache.setQueryData(keyOf(id), merge(cached(id), items));
+}
+
+/** Loads back to a message, and the page before it. */
+export async function loadAround({ negotiationId: id, seq }: Message): Promise<void> {
+    while ((cached(id)[0]?.seq ?? 0) > Math.max(seq - EARLIER_PAGE_SIZE, 1)) await loadEarlier(id, MAX_PAGE_SIZE);
 }
 
 export function receiveMessage(message: Message): void {

@@ -27,7 +27,7 @@ interface Props {
     pending: Message | null;
     /** Given while the person is reading back. */
     unread: number | undefined;
-    onPending: () => void;
+    onPending: (pending: Message) => unknown;
     onLatest: () => void;
 }
 
@@ -37,7 +37,7 @@ export function Shortcuts({ pending, unread, onPending, onLatest }: Props): Reac
     return (
         <>
             {pending && (
-                <Tappable onPress={onPending} style={[styles.pill, styles.pending]}>
+                <Tappable onPress={() => onPending(pending)} style={[styles.pill, styles.pending]}>
                     <Icon name="handshake" tone="turn" size={14} />
                     <Type size="caption" tone="text">{`${words.statuses.pending}: ${formatTerms(termsOf(pending))}`}</Type>
                 </Tappable>
