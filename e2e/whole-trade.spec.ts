@@ -37,6 +37,7 @@ test("three people in three tabs take a trade from order to settled, and it outl
     await buyer.sees("Test Bank 100-200-300400 Unlisted", "₩394,000", paymentRef);
     await seller.sees("Do not transfer the shares yet");
 
+    await operator.fill({ "Reference, name or company": paymentRef });
     await operator.page.getByTestId(paymentRef).getByRole("button", { name: "Payment received" }).click();
     await operator.confirm("Payment received");
     await seller.sees("Your turn: send the shares");
