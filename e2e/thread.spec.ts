@@ -148,10 +148,11 @@ test("older pages load without a jump, and a new message does not pull the reade
     await expect(phone.button("Accept")).toBeInViewport();
 });
 
-for (const [place, before, after] of [
+for (const [place, before, after, isCutOff] of [
     ["at the start of a long thread", 0, 90],
     ["in the middle of a long thread", 90, 90],
     ["a screen back", 10, 20],
+    ["just below a page that cannot load", 30, 40, true],
 ])
     test(`a pending proposal ${place} is announced, and one tap away`, async ({ market, open }) => {
         const { seller, buyer, thread } = await market.trade("thread");
@@ -160,6 +161,7 @@ for (const [place, before, after] of [
         await seller.call("POST /negotiations/:id/proposals", { id: thread.id, price: 21_000, quantity: 10 });
         for (let count = 1; count <= after; count++) await sellers.say(thread.id, `after ${count}.`);
         const phone = await open(buyer, `/talk/${thread.id}`);
+        if (isCutOff) await phone.page.route("**/messages?before=*", route => route.abort());
         await phone.tap("Pending: 10 × ₩21,000");
         await phone.lacks("Pending: 10");
         await sellers.say(thread.id, "the newest");
