@@ -153,15 +153,19 @@ for (const [place, before, after, isCutOff] of [
     ["in the middle of a long thread", 90, 90],
     ["a screen back", 10, 20],
     ["just below a page that cannot load", 30, 40, true],
+    ["a page back, just below one that cannot load", 30, 240, true],
 ])
     test(`a pending proposal ${place} is announced, and one tap away`, async ({ market, open }) => {
         const { seller, buyer, thread } = await market.trade("thread");
         const [sellers, buyers] = [await seller.connect(), await buyer.connect()];
         for (let count = 1; count <= before; count++) await buyers.say(thread.id, `before ${count}.`);
         await seller.call("POST /negotiations/:id/proposals", { id: thread.id, price: 21_000, quantity: 10 });
-        for (let count = 1; count <= after; count++) await sellers.say(thread.id, `after ${count}.`);
+        // Past a burst, the rate limit refuses a message until it is sent again.
+        for (let count = 1; count <= after; count++)
+            await expect.poll(() => sellers.say(thread.id, `after ${count}.`)).toHaveProperty("seq");
         const phone = await open(buyer, `/talk/${thread.id}`);
-        if (isCutOff) await phone.page.route("**/messages?before=*", route => route.abort());
+        const isAboveProposal = ({ searchParams }) => Number(searchParams.get("before") ?? Infinity) <= before;
+        if (isCutOff) await phone.page.route(isAboveProposal, route => route.abort());
         await phone.tap("Pending: 10 × ₩21,000");
         await phone.lacks("Pending: 10");
         await sellers.say(thread.id, "the newest");

@@ -63,9 +63,14 @@ export async function loadEarlier(id: string, limit = EARLIER_PAGE_SIZE): Promis
     if (cached(id)[0]?.seq === before) cache.setQueryData(keyOf(id), merge(cached(id), items));
 }
 
-/** Loads back to a message, and the page before it. */
+async function loadBackTo(id: string, seq: number): Promise<void> {
+    while ((cached(id)[0]?.seq ?? 0) > seq) await loadEarlier(id, MAX_PAGE_SIZE);
+}
+
+/** Loads back to a message, and the page before it if it can: the message shows without that page. */
 export async function loadAround({ negotiationId: id, seq }: Message): Promise<void> {
-    while ((cached(id)[0]?.seq ?? 0) > Math.max(seq - EARLIER_PAGE_SIZE, 1)) await loadEarlier(id, MAX_PAGE_SIZE);
+    await loadBackTo(id, seq);
+    await loadBackTo(id, Math.max(seq - EARLIER_PAGE_SIZE, 1)).catch(() => undefined);
 }
 
 export function receiveMessage(message: Message): void {

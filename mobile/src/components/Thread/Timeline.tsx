@@ -53,9 +53,11 @@ export function Timeline({ thread, messages }: { thread: Negotiation; messages: 
     };
 
     // The list starts afresh at the proposal: scrolled there from its end, it would return as soon as a new row was measured.
-    const jump = (): void => setJumps(count => count + 1);
     const goToPending = (pending: Message): Promise<void> =>
-        loadAround(pending).then(jump, (error: CallFailed) => (pendingIndex >= 0 ? jump() : toast(error.message)));
+        loadAround(pending).then(
+            () => setJumps(count => count + 1),
+            (error: CallFailed) => toast(error.message),
+        );
 
     return (
         <>
